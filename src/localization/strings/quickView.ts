@@ -1,0 +1,23 @@
+import { defineStrings } from '../defineStrings';
+
+export const quickView = defineStrings({
+  en: {
+    pickerTitle: 'Quick view for %{place}',
+    change: 'Change quick view',
+    openDetail: 'Open %{title}',
+    regionNote: {
+      finland: 'Available in Finland',
+      nordicBaltic: 'Available in the Nordic and Baltic countries',
+    },
+    offline: 'No connection.',
+    stale: 'Not up to date. Showing data from %{time}.',
+  },
+  fi: {
+    pickerTitle: 'Pikanäkymä: %{place}',
+    change: 'Vaihda pikanäkymää',
+    openDetail: 'Avaa %{title}',
+    regionNote: { finland: 'Saatavilla Suomessa', nordicBaltic: 'Saatavilla Pohjoismaissa ja Baltiassa' },
+    offline: 'Ei yhteyttä.',
+    stale: 'Ei ajan tasalla. Tiedot haettu %{time}.',
+  },
+});

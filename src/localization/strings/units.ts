@@ -1,0 +1,56 @@
+import { defineStrings } from '../defineStrings';
+
+export const units = defineStrings({
+  en: {
+    decimalSeparator: '.',
+    minus: 'minus',
+    temperature: { celsius: '°C', fahrenheit: '°F' },
+    wind: { ms: 'm/s', kmh: 'km/h', mph: 'mph' },
+    spoken: {
+      degrees: { one: '%{value} degree', other: '%{value} degrees' },
+      ms: { one: '%{value} metre per second', other: '%{value} metres per second' },
+      kmh: { one: '%{value} kilometre per hour', other: '%{value} kilometres per hour' },
+      mph: { one: '%{value} mile per hour', other: '%{value} miles per hour' },
+      millimetres: { one: '%{value} millimetre', other: '%{value} millimetres' },
+      kilometres: { one: '%{value} kilometre', other: '%{value} kilometres' },
+      percent: { one: '%{value} percent', other: '%{value} percent' },
+    },
+    compass: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+    origin: {
+      n: 'from the north',
+      ne: 'from the northeast',
+      e: 'from the east',
+      se: 'from the southeast',
+      s: 'from the south',
+      sw: 'from the southwest',
+      w: 'from the west',
+      nw: 'from the northwest',
+    },
+  },
+  fi: {
+    decimalSeparator: ',',
+    minus: 'miinus',
+    temperature: { celsius: '°C', fahrenheit: '°F' },
+    wind: { ms: 'm/s', kmh: 'km/h', mph: 'mph' },
+    spoken: {
+      degrees: { one: '%{value} aste', other: '%{value} astetta' },
+      ms: { one: '%{value} metri sekunnissa', other: '%{value} metriä sekunnissa' },
+      kmh: { one: '%{value} kilometri tunnissa', other: '%{value} kilometriä tunnissa' },
+      mph: { one: '%{value} maili tunnissa', other: '%{value} mailia tunnissa' },
+      millimetres: { one: '%{value} millimetri', other: '%{value} millimetriä' },
+      kilometres: { one: '%{value} kilometri', other: '%{value} kilometriä' },
+      percent: { one: '%{value} prosentti', other: '%{value} prosenttia' },
+    },
+    compass: { n: 'P', ne: 'KO', e: 'I', se: 'KA', s: 'E', sw: 'LO', w: 'L', nw: 'LU' },
+    origin: {
+      n: 'pohjoisesta',
+      ne: 'koillisesta',
+      e: 'idästä',
+      se: 'kaakosta',
+      s: 'etelästä',
+      sw: 'lounaasta',
+      w: 'lännestä',
+      nw: 'luoteesta',
+    },
+  },
+});
