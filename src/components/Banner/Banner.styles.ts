@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, spacing } from '../../styles/tokens';
+
+export const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.inset,
+    backgroundColor: colors.warningSurface,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '38%', justifyContent: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { colors } from '../../styles/tokens';
+import { AppText } from '../AppText/AppText';
+import { Touchable } from '../Touchable/Touchable';
+import { styles } from './Banner.styles';
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ icon: Icon, message, action }: BannerProps) {
+  return (
+    <View style={styles.banner}>
+      <Icon size={18} color={colors.warning} />
+      <AppText role="alert" variant="caption" weight="medium" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="caption" weight="bold" color={colors.warning} align="right">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}

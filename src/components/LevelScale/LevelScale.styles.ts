@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, spacing } from '../../styles/tokens';
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 3, paddingTop: 6 },
+  segment: { flex: 1, gap: spacing.sm },
+  track: { height: 10, borderRadius: radius.full },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    width: 22,
+    height: 22,
+    marginLeft: -11,
+    borderRadius: radius.full,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { clamp } from '../../domain/numbers';
+import { ChartLabel } from '../TimeChart/ChartLabel';
+import { styles } from './LevelScale.styles';
+
+interface LevelScaleProps {
+  segments: readonly { label: string; color: string }[];
+  /** In segments: 1.5 is the middle of the second one. */
+  position: number;
+  spokenLabel: string;
+}
+
+/** A horizontal scale of equal segments with a marker at the current value. */
+export function LevelScale({ segments, position, spokenLabel }: LevelScaleProps) {
+  const markerPercentage = clamp(position / segments.length, 0.02, 0.98) * 100;
+  return (
+    <View accessible role="img" aria-label={spokenLabel} style={styles.row}>
+      {segments.map(({ label, color }, segmentIndex) => (
+        <View key={segmentIndex} style={styles.segment}>
+          <View style={[styles.track, { backgroundColor: color }]} />
+          <ChartLabel
+            align="center"
+            numberOfLines={2}
+            isEmphasized={segmentIndex === Math.floor(clamp(position, 0, segments.length - 1))}
+          >
+            {label}
+          </ChartLabel>
+        </View>
+      ))}
+      <View style={[styles.marker, { left: `${markerPercentage}%` }]} />
+    </View>
+  );
+}

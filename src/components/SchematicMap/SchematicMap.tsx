@@ -1,0 +1,3 @@
+export function SchematicMap() {
+  return null;
+}

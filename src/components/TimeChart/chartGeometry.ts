@@ -1,0 +1,72 @@
+import { scaleLinear, scalePow } from 'd3-scale';
+import { area, curveMonotoneX, line } from 'd3-shape';
+
+import { clamp } from '../../domain/numbers';
+import type { BandPoint, ChartPoint, ChartSpec, TimeTick } from './chartSpec';
+
+/** Room for half of the heaviest line at the top and the bottom of the plot. */
+export const PLOT_INSET = 4;
+const LABEL_CHARACTER_WIDTH = 7;
+const MIN_LABEL_GAP = 4;
+
+export interface ChartScales {
+  getX: (time: number) => number;
+  getY: (value: number) => number;
+}
+
+export function createChartScales(
+  { timeRange, valueAxis }: ChartSpec,
+  width: number,
+  height: number,
+): ChartScales {
+  return {
+    getX: scaleLinear([timeRange.start, timeRange.end], [0, width]).clamp(true),
+    getY: scalePow([valueAxis.minimum, valueAxis.maximum], [height - PLOT_INSET, PLOT_INSET])
+      .exponent(valueAxis.exponent ?? 1)
+      .clamp(true),
+  };
+}
+
+/** A monotone curve never overshoots its points. */
+export function buildLinePath(points: readonly ChartPoint[], { getX, getY }: ChartScales): string {
+  const generator = line<ChartPoint>()
+    .defined((point) => point.value !== null)
+    .x((point) => getX(point.time))
+    .y((point) => getY(point.value ?? 0))
+    .curve(curveMonotoneX)
+    .digits(1);
+  return generator(points) ?? '';
+}
+
+export function buildBandPath(points: readonly BandPoint[], { getX, getY }: ChartScales): string {
+  const generator = area<BandPoint>()
+    .defined((point) => point.low !== null && point.high !== null)
+    .x((point) => getX(point.time))
+    .y0((point) => getY(point.low ?? 0))
+    .y1((point) => getY(point.high ?? 0))
+    .curve(curveMonotoneX)
+    .digits(1);
+  return generator(points) ?? '';
+}
+
+export function estimateLabelWidth(label: string): number {
+  return label.length * LABEL_CHARACTER_WIDTH + 4;
+}
+
+/** Centres each label on its time, keeps it inside `width`, and drops those that would overlap. */
+export function layoutTimeTicks(ticks: readonly TimeTick[], { getX }: ChartScales, width: number) {
+  const boxes: (TimeTick & { left: number; width: number })[] = [];
+  const ticksByPriority = [
+    ...ticks.filter((tick) => tick.isEmphasized),
+    ...ticks.filter((tick) => !tick.isEmphasized),
+  ];
+  for (const tick of ticksByPriority) {
+    const labelWidth = estimateLabelWidth(tick.label);
+    const left = clamp(getX(tick.time) - labelWidth / 2, 0, width - labelWidth);
+    const isOverlapping = boxes.some(
+      (box) => left < box.left + box.width + MIN_LABEL_GAP && box.left < left + labelWidth + MIN_LABEL_GAP,
+    );
+    if (!isOverlapping) boxes.push({ ...tick, left, width: labelWidth });
+  }
+  return boxes;
+}

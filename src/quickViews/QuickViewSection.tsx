@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+import { useSettingsStore } from '../store/settingsStore';
+import { resolveQuickView } from './availableViews';
+import { QuickViewContext } from './frame/QuickViewContext';
+import { useQuickViewPicker } from './frame/useQuickViewPicker';
+import type { QuickViewProps } from './QuickView';
+
+/** The place's selected quick view as a section of the weather card. */
+export function QuickViewSection({ place, forecast }: QuickViewProps) {
+  const disabledIds = useSettingsStore((settings) => settings.disabledQuickViews);
+  const view = resolveQuickView(place, disabledIds);
+  const openPicker = useQuickViewPicker(place, view?.id);
+  if (!view) return null;
+
+  const openDetail = () => router.navigate(`/place/${place.id}/view/${view.id}`);
+  return (
+    <QuickViewContext value={{ view, openPicker, openDetail }}>
+      <view.Card place={place} forecast={forecast} />
+    </QuickViewContext>
+  );
+}

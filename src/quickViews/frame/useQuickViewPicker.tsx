@@ -1,0 +1,74 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { playSelectionHaptic } from '../../components/Touchable/playSelectionHaptic';
+import type { Place } from '../../domain/place';
+import type { QuickViewId } from '../../domain/quickViewIds';
+import { isInRegion } from '../../domain/region';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { setPlaceQuickView } from '../../store/placesStore';
+import { useSettingsStore } from '../../store/settingsStore';
+import { colors } from '../../styles/tokens';
+import { getEnabledViews } from '../availableViews';
+import type { QuickView } from '../QuickView';
+import { styles } from './useQuickViewPicker.styles';
+
+/** Returns a function that opens the picker. The choice is saved with `place` and passed to `onPick`. */
+export function useQuickViewPicker(
+  place: Place,
+  selectedId: QuickViewId | undefined,
+  onPick?: (viewId: QuickViewId) => void,
+): () => void {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { translate } = useLocalizer();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const disabledIds = useSettingsStore((settings) => settings.disabledQuickViews);
+
+  function getOptionLabel({ id, region }: QuickView): string {
+    const title = translate(`${id}.title`);
+    return region === 'worldwide' || isInRegion(place, region)
+      ? title
+      : `${title}\n${translate(`quickView.regionNote.${region}`)}`;
+  }
+
+  function renderIcon({ id, icon: Icon }: QuickView) {
+    return id === selectedId ? (
+      <CircleCheck size={22} color={colors.agreement.high} />
+    ) : (
+      <Icon size={22} color={colors.link} />
+    );
+  }
+
+  return () => {
+    const views = getEnabledViews(disabledIds);
+    showActionSheetWithOptions(
+      {
+        title: translate('quickView.pickerTitle', { place: place.name }),
+        options: [...views.map(getOptionLabel), translate('common.cancel')],
+        icons: [...views.map(renderIcon), <X key="cancel" size={22} color={colors.link} />],
+        cancelButtonIndex: views.length,
+        disabledButtonIndices: views.flatMap((view, viewIndex) =>
+          isInRegion(place, view.region) ? [] : [viewIndex],
+        ),
+        // Android's back button closes the sheet only when it is a Modal.
+        useModal: true,
+        showSeparators: true,
+        containerStyle: { ...styles.sheet, maxHeight: height * 0.78, paddingBottom: bottom },
+        titleTextStyle: styles.title,
+        textStyle: styles.option,
+        separatorStyle: styles.separator,
+      },
+      (optionIndex = views.length) => {
+        const view = views[optionIndex];
+        if (!view) return;
+        playSelectionHaptic();
+        setPlaceQuickView(place.id, view.id);
+        onPick?.(view.id);
+      },
+    );
+  };
+}

@@ -1,0 +1,5 @@
+import type { Place } from '../../domain/place';
+
+export function RoadWeatherSection(_props: { place: Place }) {
+  return null;
+}

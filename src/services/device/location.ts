@@ -1,0 +1,5 @@
+import type { LocationService } from '../interfaces/LocationService';
+
+export function createLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import { SchematicMap } from '../../components/SchematicMap/SchematicMap';
+
+export function selectWeatherMap() {
+  return SchematicMap;
+}
