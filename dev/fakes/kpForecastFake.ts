@@ -1,0 +1,6 @@
+import type { KpForecastClient } from '../../src/services/interfaces/KpForecastClient';
+import type { Scenario } from '../scenarios';
+
+export function createFakeKpForecastClient(_scenario: Scenario): KpForecastClient {
+  return {};
+}

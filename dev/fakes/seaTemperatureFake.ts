@@ -1,0 +1,6 @@
+import type { SeaTemperatureClient } from '../../src/services/interfaces/SeaTemperatureClient';
+import type { Scenario } from '../scenarios';
+
+export function createFakeSeaTemperatureClient(_scenario: Scenario): SeaTemperatureClient {
+  return {};
+}

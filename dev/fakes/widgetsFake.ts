@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from '../../src/services/interfaces/WidgetPublisher';
+
+export function createFakeWidgetPublisher(): WidgetPublisher {
+  return {};
+}

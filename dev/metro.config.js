@@ -1,0 +1,13 @@
+// Node 20 lacks Promise.withResolvers, and without it every reload fails with HTTP 500.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};
+
+const config = require('expo/metro-config').getDefaultConfig(__dirname);
+
+// The app's source and node_modules are in the parent directory.
+config.watchFolders = [require('node:path').dirname(__dirname)];
+
+module.exports = config;

@@ -1,0 +1,5 @@
+import { defineQuickViewScreenshots, type Screenshot } from '../Screenshot';
+
+export const screenshots: Screenshot[] = defineQuickViewScreenshots('wind', 'scaffold', {
+  showsLoading: true,
+});

@@ -1,0 +1,3 @@
+export default function stopE2eServer() {
+  globalThis.stopDevServer();
+}
