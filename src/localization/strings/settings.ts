@@ -1,3 +1,55 @@
 import { defineStrings } from '../defineStrings';
 
-export const settings = defineStrings({ en: {}, fi: {} });
+export const settings = defineStrings({
+  en: {
+    title: 'Settings',
+    units: 'Units',
+    temperature: 'Temperature',
+    wind: 'Wind',
+    sources: 'Sources in the consensus',
+    sourceName: {
+      fmi: 'Finnish Meteorological Institute',
+      metno: 'Norwegian Meteorological Institute',
+      openmeteo: 'Open weather model service',
+    },
+    lastSource: 'Stays on: the forecast needs at least one source.',
+    sections: 'Card sections',
+    section: { quickView: 'Quick view', hourly: 'Hourly', daily: 'Daily', roadWeather: 'Road weather' },
+    reorder: 'Reorder %{section}',
+    quickViews: 'Quick views',
+    quickViewsHint: 'Choose what the picker offers',
+    enabledCount: '%{value} on',
+    worldwide: 'Available everywhere',
+    lastQuickView: 'Stays on: every place needs at least one quick view.',
+    language: 'Language',
+    languageName: { system: 'Same as phone', en: 'English', fi: 'Suomi' },
+  },
+  fi: {
+    title: 'Asetukset',
+    units: 'Yksiköt',
+    temperature: 'Lämpötila',
+    wind: 'Tuuli',
+    sources: 'Konsensuksen lähteet',
+    sourceName: {
+      fmi: 'Ilmatieteen laitos',
+      metno: 'Norjan ilmatieteen laitos',
+      openmeteo: 'Avoin säämallipalvelu',
+    },
+    lastSource: 'Pysyy käytössä: ennuste tarvitsee ainakin yhden lähteen.',
+    sections: 'Kortin osiot',
+    section: {
+      quickView: 'Pikanäkymä',
+      hourly: 'Tuntiennuste',
+      daily: 'Päiväennuste',
+      roadWeather: 'Tiesää',
+    },
+    reorder: 'Siirrä osiota %{section}',
+    quickViews: 'Pikanäkymät',
+    quickViewsHint: 'Valitse, mitkä näkyvät valikossa',
+    enabledCount: '%{value} käytössä',
+    worldwide: 'Saatavilla kaikkialla',
+    lastQuickView: 'Pysyy käytössä: joka paikka tarvitsee ainakin yhden pikanäkymän.',
+    language: 'Kieli',
+    languageName: { system: 'Puhelimen kieli', en: 'English', fi: 'Suomi' },
+  },
+});

@@ -1,0 +1,1 @@
+export { QuickViewsScreen as default } from '../../screens/Settings/QuickViewsScreen';

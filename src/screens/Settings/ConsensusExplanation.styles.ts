@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, spacing } from '../../styles/tokens';
+
+export const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  levels: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.inset, backgroundColor: colors.inset },
+  level: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,85 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { TAMPERE } from '../../dev/samplePlaces';
+import { PROVIDER_URLS } from '../../src/domain/providers';
+import { QUICK_VIEWS } from '../../src/quickViews/registry';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
+
+const getSwitch = (name: string) => screen.getByRole('switch', { name });
+
+async function pressControl(role: 'switch' | 'radio' | 'button', name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+test('a source that is switched off stays off after a restart', async () => {
+  await renderApp({ path: '/settings' });
+  await pressControl('switch', 'MET Norway');
+
+  await restartApp({ path: '/settings' });
+
+  expect(getSwitch('MET Norway')).not.toBeChecked();
+  expect(getSwitch('FMI')).toBeChecked();
+});
+
+test('the last source stays on, and the screen says why', async () => {
+  await renderApp({ path: '/settings', settings: { consensusSources: ['fmi'] } });
+
+  await pressControl('switch', 'FMI');
+
+  expect(getSwitch('FMI')).toBeChecked();
+  expect(screen.getByText('Stays on: the forecast needs at least one source.')).toBeOnTheScreen();
+});
+
+test('the last worldwide quick view stays on although regional ones are on', async () => {
+  const disabledQuickViews = QUICK_VIEWS.filter(
+    ({ id, region }) => region === 'worldwide' && id !== 'wind',
+  ).map(({ id }) => id);
+  await renderApp({ path: '/settings/quick-views', settings: { disabledQuickViews } });
+
+  await pressControl('switch', 'Wind');
+
+  expect(getSwitch('Wind')).toBeChecked();
+  expect(screen.getByText('Stays on: every place needs at least one quick view.')).toBeOnTheScreen();
+});
+
+test('a card whose quick view is switched off shows the next enabled one', async () => {
+  await renderApp({ path: '/settings/quick-views', places: [TAMPERE] });
+
+  await pressControl('switch', 'Wind');
+  await pressControl('button', 'Back');
+
+  expect(screen.getByLabelText('Cloudiness. Change quick view')).toBeOnTheScreen();
+});
+
+test('choosing Finnish translates the screen at once', async () => {
+  await renderApp({ path: '/settings' });
+
+  await pressControl('button', /^Language/);
+  await pressControl('radio', 'Suomi');
+
+  expect(screen.getByRole('heading', { name: 'Kieli' })).toBeOnTheScreen();
+});
+
+test('the explanation states the thresholds in the chosen units', async () => {
+  await renderApp({
+    path: '/settings/about',
+    settings: { units: { temperature: 'fahrenheit', wind: 'mph' } },
+  });
+
+  expect(screen.getByText('Within 2.7°')).toBeOnTheScreen();
+  expect(screen.getByText('Within 5.4°')).toBeOnTheScreen();
+  expect(screen.getByText(/more than 3\.6°, 1\.0 mm or 6\.7 mph/)).toBeOnTheScreen();
+});
+
+test('every provider has a link that opens its page', async () => {
+  await renderApp({ path: '/settings/about' });
+
+  for (const link of screen.getAllByRole('link')) await fireEvent.press(link);
+
+  const openedUrls = jest.mocked(openBrowserAsync).mock.calls.map(([url]) => url);
+  expect(openedUrls).toEqual(expect.arrayContaining(Object.values(PROVIDER_URLS)));
+});
