@@ -8,6 +8,8 @@ import { serializeStoreState } from '../serializeStoreState';
 
 const LOAD_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 30_000;
+/** FlashList's sticky header asks for the native animation driver, which only a phone has. */
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 export interface AppState {
   path?: string;
@@ -47,6 +49,7 @@ export async function openApp(browser: Browser, serverUrl: string, state: AppSta
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
+    if (message.text().startsWith(NATIVE_DRIVER_WARNING)) return;
     if (message.type() === 'error' || message.type() === 'warning') problems.push(message.text());
   });
 

@@ -57,6 +57,10 @@ async function capture(
   const translate = createTranslator(language);
   const app = await openApp(browser, serverUrl, { ...screenshot, language });
   const { page } = app;
+  // A card beside the visible one is aria-hidden, and its quick view does not load.
+  const placeholders = page.locator(
+    `[aria-label="${translate('common.loading')}"]:not([aria-hidden="true"] *)`,
+  );
   async function waitUntilLoaded() {
     await page.waitForTimeout(SETTLE_MS);
     if (!screenshot.showsLoading)

@@ -10,8 +10,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
+    marginTop: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -1,10 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
-import { Touchable } from '../Touchable/Touchable';
+import { TextLink } from '../TextLink/TextLink';
 import { styles } from './SectionHeading.styles';
 
 interface SectionHeadingProps {
@@ -22,14 +20,7 @@ export function SectionHeading({ title, link, children }: SectionHeadingProps) {
         {title}
       </AppText>
       {children}
-      {link && (
-        <Touchable onPress={link.onPress} style={styles.link}>
-          <AppText variant="label" weight="bold" color={colors.link}>
-            {link.label}
-          </AppText>
-          <ChevronRight size={16} color={colors.link} />
-        </Touchable>
-      )}
+      {link && <TextLink label={link.label} onPress={link.onPress} />}
     </View>
   );
 }
