@@ -15,7 +15,7 @@ import type { SourceState } from './sourceState';
 import { floorToHour, HOUR_MS } from './time';
 
 /** Ten calendar days can hold one extra hour when daylight saving time ends. */
-const MAX_HOUR_COUNT = FORECAST_DAY_COUNT * 24 + 1;
+export const MAX_HOUR_COUNT = FORECAST_DAY_COUNT * 24 + 1;
 
 type Position = Pick<Place, 'lat' | 'lon' | 'timeZone'>;
 

@@ -1,0 +1,32 @@
+import type { WeatherSymbol } from '../../domain/weatherSymbol';
+
+/** By `WeatherSymbol3` code. `SmartSymbol` uses the same numbers with other meanings. */
+export const FMI_SYMBOLS: Partial<Record<number, WeatherSymbol>> = {
+  1: 'clear',
+  2: 'partlyCloudy',
+  3: 'cloudy',
+  21: 'rainShowers',
+  22: 'rainShowers',
+  23: 'heavyRain',
+  31: 'lightRain',
+  32: 'rain',
+  33: 'heavyRain',
+  41: 'snowShowers',
+  42: 'snowShowers',
+  43: 'heavySnow',
+  51: 'lightSnow',
+  52: 'snow',
+  53: 'heavySnow',
+  61: 'thunder',
+  62: 'thunder',
+  63: 'thunder',
+  64: 'thunder',
+  71: 'sleetShowers',
+  72: 'sleetShowers',
+  73: 'sleet',
+  81: 'sleet',
+  82: 'sleet',
+  83: 'sleet',
+  91: 'fog',
+  92: 'fog',
+};
