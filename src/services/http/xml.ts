@@ -24,6 +24,8 @@ export function createXmlParser({
     parseTagValue: false,
     attributeNamePrefix: '@',
     ignoreAttributes: attributes.length === 0 || ((name) => !attributes.includes(name)),
+    // No callback reads the element's path, so the parser need not build it as a string.
+    jPath: false,
     isArray: (name) => arrayElements.includes(name),
     stopNodes: rawElements.map((name) => `*.${name}`),
   });
