@@ -32,7 +32,10 @@ export function buildValueAxis({ values, minSpan, tickCount, formatTick }: Value
   };
 }
 
-/** "Now", each local midnight as its weekday, and hours between them as far as the range allows. */
+/**
+ * "Now", each local midnight as its weekday, and hours between them.
+ * A range of over 72 hours has only the weekdays, each under its noon.
+ */
 export function buildHourTicks(
   { start, end }: TimeRange,
   localizer: Localizer,
@@ -40,14 +43,16 @@ export function buildHourTicks(
 ): TimeTick[] {
   const hourCount = (end - start) / HOUR_MS;
   const hourStep = hourCount <= 30 ? 6 : hourCount <= 72 ? 12 : 24;
+  const weekdayHour = hourStep === 24 ? 12 : 0;
   const ticks: TimeTick[] = startsNow
     ? [{ time: start, label: localizer.translate('calendar.now'), isEmphasized: true }]
     : [];
   for (let time = startsNow ? start + HOUR_MS : start; time < end; time += HOUR_MS) {
     const { hour } = getLocalTime(time, localizer.timeZone);
-    if (hour === 0)
+    if (hour === weekdayHour)
       ticks.push({ time, label: capitalize(localizer.formatWeekday(time)), isEmphasized: true });
-    else if (hour % hourStep === 0) ticks.push({ time, label: localizer.formatHourLabel(time) });
+    else if (hourStep < 24 && hour % hourStep === 0)
+      ticks.push({ time, label: localizer.formatHourLabel(time) });
   }
   return ticks;
 }

@@ -2,12 +2,20 @@ import { scaleLinear, scalePow } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
 import { clamp } from '../../domain/numbers';
-import type { BandPoint, ChartPoint, ChartSpec, TimeTick } from './chartSpec';
+import type { BandPoint, ChartPoint, ChartSpec, MarkerShape, TimeTick } from './chartSpec';
 
 /** Room for half of the heaviest line at the top and the bottom of the plot. */
 export const PLOT_INSET = 4;
+export const GLYPH_ROW_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_LABEL_GAP = 4;
+
+/** Relative path commands that start at the centre of the marker. */
+const MARKER_OUTLINES: Record<MarkerShape, string> = {
+  circle: 'm-3,0a3,3 0 1 0 6,0a3,3 0 1 0 -6,0z',
+  diamond: 'm0,-3.7l3.7,3.7l-3.7,3.7l-3.7,-3.7z',
+  square: 'm-2.7,-2.7h5.4v5.4h-5.4z',
+};
 
 export interface ChartScales {
   getX: (time: number) => number;
@@ -15,13 +23,14 @@ export interface ChartScales {
 }
 
 export function createChartScales(
-  { timeRange, valueAxis }: ChartSpec,
+  { timeRange, valueAxis, glyphs }: ChartSpec,
   width: number,
   height: number,
 ): ChartScales {
+  const top = PLOT_INSET + (glyphs ? GLYPH_ROW_HEIGHT : 0);
   return {
     getX: scaleLinear([timeRange.start, timeRange.end], [0, width]).clamp(true),
-    getY: scalePow([valueAxis.minimum, valueAxis.maximum], [height - PLOT_INSET, PLOT_INSET])
+    getY: scalePow([valueAxis.minimum, valueAxis.maximum], [height - PLOT_INSET, top])
       .exponent(valueAxis.exponent ?? 1)
       .clamp(true),
   };
@@ -47,6 +56,18 @@ export function buildBandPath(points: readonly BandPoint[], { getX, getY }: Char
     .curve(curveMonotoneX)
     .digits(1);
   return generator(points) ?? '';
+}
+
+export function buildMarkersPath(
+  points: readonly ChartPoint[],
+  shape: MarkerShape,
+  { getX, getY }: ChartScales,
+): string {
+  return points
+    .map(({ time, value }) =>
+      value === null ? '' : `M${getX(time).toFixed(1)},${getY(value).toFixed(1)}${MARKER_OUTLINES[shape]}`,
+    )
+    .join('');
 }
 
 export function estimateLabelWidth(label: string): number {

@@ -12,6 +12,17 @@ export interface BandPoint {
   high: number | null;
 }
 
+export type MarkerShape = 'circle' | 'diamond' | 'square';
+
+/** A small icon in the row above the plot, such as a wind arrow. */
+export interface ChartGlyph {
+  time: number;
+  /** A filled SVG path, centred on the origin and at most 12 pt wide. */
+  path: string;
+  color: string;
+  rotationDeg?: number;
+}
+
 export type ChartLayer =
   | {
       kind: 'line';
@@ -22,8 +33,15 @@ export type ChartLayer =
       opacity?: number;
     }
   | { kind: 'band'; points: readonly BandPoint[]; color: string }
-  /** Each bar starts at its `time` and is `durationMs` wide. */
-  | { kind: 'bars'; bars: readonly { time: number; value: number; color: string }[]; durationMs: number }
+  /** Each bar starts at its `time` and is as wide as its own `durationMs`, or else the layer's. */
+  | {
+      kind: 'bars';
+      bars: readonly { time: number; value: number; color: string; durationMs?: number }[];
+      durationMs: number;
+      opacity?: number;
+    }
+  /** A small shape at each point. */
+  | { kind: 'markers'; points: readonly ChartPoint[]; shape: MarkerShape; color: string; opacity?: number }
   /** A dashed horizontal reference line, such as freezing point. */
   | { kind: 'rule'; value: number; color: string };
 
@@ -48,6 +66,8 @@ export interface ChartSpec {
   /** Ticks whose labels would overlap are dropped, emphasized ones last. */
   timeTicks: readonly TimeTick[];
   shadedRanges?: readonly TimeRange[];
+  /** Takes its row from the height of the plot, also when it is empty. */
+  glyphs?: readonly ChartGlyph[];
   /** Drawn in order, so the last one is on top. */
   layers: readonly ChartLayer[];
 }

@@ -1,3 +1,57 @@
 import { defineStrings } from '../defineStrings';
 
-export const curves = defineStrings({ en: {}, fi: {} });
+export const curves = defineStrings({
+  en: {
+    rangeLabel: 'Time range',
+    range: { day: '24 hours', twoDays: '48 hours', tenDays: '10 days' },
+    summaryTitle: { day: 'Next 24 hours', twoDays: 'Next 48 hours', tenDays: 'Next 10 days' },
+    chartLabel: '%{title}, chart of %{range}',
+    hourRange: '%{start}–%{end}',
+    spell: {
+      between: 'from %{start} to %{end}',
+      from: 'from %{start} on',
+      until: 'until %{end}',
+      throughout: 'for the whole period',
+    },
+    spread: {
+      within: 'The sources are within %{spread} of each other at this time.',
+      equal: 'The sources agree at this time.',
+      single: 'Only one source counts at this time, so there is nothing to compare.',
+      none: 'No source in use has a value for this time.',
+    },
+    sourceRange: 'Range of sources',
+    focusHint: 'Tap a source to bring its line forward.',
+    noValue: 'No value for this time',
+    interpolated: 'Estimated from 6-hour steps',
+    empty: 'The sources in use don’t forecast this here. You can switch on more of them in Settings.',
+  },
+  fi: {
+    rangeLabel: 'Aikaväli',
+    range: { day: '24 tuntia', twoDays: '48 tuntia', tenDays: '10 päivää' },
+    summaryTitle: {
+      day: 'Seuraavat 24 tuntia',
+      twoDays: 'Seuraavat 48 tuntia',
+      tenDays: 'Seuraavat 10 päivää',
+    },
+    chartLabel: '%{title}, kaavio, %{range}',
+    hourRange: 'klo %{start}–%{end}',
+    spell: {
+      between: '%{start} – %{end}',
+      from: '%{start} alkaen',
+      until: '%{end} asti',
+      throughout: 'koko jakson ajan',
+    },
+    spread: {
+      within: 'Lähteet eroavat tässä kohdassa enintään %{spread}.',
+      equal: 'Lähteet ovat tässä kohdassa yksimielisiä.',
+      single: 'Tässä kohdassa on mukana vain yksi lähde, joten vertailtavaa ei ole.',
+      none: 'Käytössä olevilla lähteillä ei ole arvoa tälle ajalle.',
+    },
+    sourceRange: 'Vaihteluväli',
+    focusHint: 'Korosta lähteen käyrä napauttamalla sen nimeä.',
+    noValue: 'Ei arvoa tälle ajalle',
+    interpolated: 'Arvio 6 tunnin jaksosta',
+    empty:
+      'Käytössä olevat lähteet eivät ennusta tätä täällä. Voit ottaa lisää lähteitä käyttöön asetuksista.',
+  },
+});

@@ -3,6 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const quickView = defineStrings({
   en: {
     pickerTitle: 'Quick view for %{place}',
+    selectedOption: '%{title} (selected)',
     change: 'Change quick view',
     openDetail: 'Open %{title}',
     regionNote: {
@@ -14,6 +15,7 @@ export const quickView = defineStrings({
   },
   fi: {
     pickerTitle: 'Pikanäkymä: %{place}',
+    selectedOption: '%{title} (valittu)',
     change: 'Vaihda pikanäkymää',
     openDetail: 'Avaa %{title}',
     regionNote: { finland: 'Saatavilla Suomessa', nordicBaltic: 'Saatavilla Pohjoismaissa ja Baltiassa' },

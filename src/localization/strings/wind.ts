@@ -1,6 +1,56 @@
 import { defineStrings } from '../defineStrings';
 
 export const wind = defineStrings({
-  en: { title: 'Wind', loadFailed: 'The data didn’t load.' },
-  fi: { title: 'Tuuli', loadFailed: 'Tiedot eivät latautuneet.' },
+  en: {
+    title: 'Wind',
+    loadFailed: 'The wind forecast didn’t load.',
+    peak: 'Strongest %{time}, %{wind}',
+    peakNow: 'Strongest now, %{wind}',
+    steady: 'Steady at %{wind}',
+    calmThroughout: 'Calm for the whole period',
+    withGusts: '%{speed} with gusts of %{gust}',
+    strength: {
+      calm: 'Calm',
+      light: 'Light %{name}',
+      moderate: 'Moderate %{name}',
+      fresh: 'Fresh %{name}',
+      gale: 'Gale-force %{name}',
+      storm: 'Storm-force %{name}',
+    },
+    namesByDirection:
+      'northerly northeasterly easterly southeasterly southerly southwesterly westerly northwesterly',
+    nameWithoutDirection: 'wind',
+    gusts: 'Gusts',
+    gustsOf: 'Gusts %{speed}',
+    noGusts: 'No gust data',
+    strongest: 'Strongest wind',
+    strongestGust: 'Strongest gusts',
+    lightest: 'Lightest wind',
+  },
+  fi: {
+    title: 'Tuuli',
+    loadFailed: 'Tuuliennuste ei latautunut.',
+    peak: 'Voimakkain %{time}: %{wind}',
+    peakNow: 'Voimakkain nyt: %{wind}',
+    steady: 'Tasaisesti %{wind}',
+    calmThroughout: 'Tyyntä koko jakson ajan',
+    withGusts: '%{speed}, puuskissa %{gust}',
+    strength: {
+      calm: 'Tyyntä',
+      light: 'Heikko %{name}',
+      moderate: 'Kohtalainen %{name}',
+      fresh: 'Navakka %{name}',
+      gale: 'Kova %{name}',
+      storm: 'Myrskyisä %{name}',
+    },
+    namesByDirection:
+      'pohjoistuuli koillistuuli itätuuli kaakkoistuuli etelätuuli lounaistuuli länsituuli luoteistuuli',
+    nameWithoutDirection: 'tuuli',
+    gusts: 'Puuskat',
+    gustsOf: 'Puuskissa %{speed}',
+    noGusts: 'Ei puuskatietoa',
+    strongest: 'Voimakkain tuuli',
+    strongestGust: 'Kovimmat puuskat',
+    lightest: 'Heikoin tuuli',
+  },
 });

@@ -8,6 +8,9 @@ import { styles } from './DetailHero.styles';
 
 /** A longer value is a word or a phrase, which would not fit at the size of a number. */
 const MAX_LARGE_VALUE_LENGTH = 7;
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+/** Gives an empty line its height. */
+const NO_BREAK_SPACE = '\u00A0';
 
 interface DetailHeroProps {
   /** When or where the value applies. */
@@ -16,7 +19,8 @@ interface DetailHeroProps {
   unit?: string;
   /** `value` and `unit` spelled out. */
   spokenValue?: string;
-  description: string;
+  /** With an array, each item and the caption take exactly one line, so that scrubbing cannot change the height. */
+  description: string | readonly string[];
   /** A picture at the right, at most 96 pt wide. */
   picture?: ReactNode;
 }
@@ -30,22 +34,28 @@ export function DetailHero({
   description,
   picture,
 }: DetailHeroProps) {
+  const lines = [description].flat();
+  const lineProps = typeof description === 'string' ? undefined : SINGLE_LINE_PROPS;
   return (
     <Card
       variant="main"
       accessible
-      aria-label={`${caption}: ${spokenValue}. ${description}`}
+      aria-label={`${caption}: ${spokenValue}. ${lines.filter(Boolean).join('. ')}`}
       style={styles.card}
     >
       <View style={styles.texts}>
-        <AppText variant="label" weight="regular" color={colors.textOnGradient}>
+        <AppText variant="label" weight="regular" color={colors.textOnGradient} {...lineProps}>
           {caption}
         </AppText>
-        <AppText variant="hero" style={value.length > MAX_LARGE_VALUE_LENGTH && styles.phrase}>
+        <AppText variant="hero" style={value.length > MAX_LARGE_VALUE_LENGTH && styles.phrase} {...lineProps}>
           {value}
           {unit !== undefined && <AppText variant="title" weight="medium">{` ${unit}`}</AppText>}
         </AppText>
-        <AppText variant="label">{description}</AppText>
+        {lines.map((line, lineIndex) => (
+          <AppText key={lineIndex} variant="label" {...lineProps}>
+            {line || NO_BREAK_SPACE}
+          </AppText>
+        ))}
       </View>
       {picture}
     </Card>

@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     marginLeft: -spacing.lg,
     fontFamily: fonts.medium,
     fontSize: 15,
+    lineHeight: 18,
     color: colors.text,
   },
   separator: { width: 'auto', marginHorizontal: spacing.lg, backgroundColor: colors.divider },

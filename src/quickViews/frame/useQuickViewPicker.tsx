@@ -30,6 +30,8 @@ export function useQuickViewPicker(
 
   function getOptionLabel({ id, region }: QuickView): string {
     const title = translate(`${id}.title`);
+    // The library has no selected state, so the label tells it to screen readers.
+    if (id === selectedId) return translate('quickView.selectedOption', { title });
     return region === 'worldwide' || isInRegion(place, region)
       ? title
       : `${title}\n${translate(`quickView.regionNote.${region}`)}`;

@@ -1,16 +1,24 @@
 import Droplets from 'lucide-react-native/icons/droplets';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
-import type { QuickView } from '../QuickView';
+import { WeatherSymbolImage } from '../../components/WeatherSymbolImage/WeatherSymbolImage';
+import { getSkySymbol } from '../../domain/weatherSymbol';
+import { createCurveView } from '../curves/createCurveView';
+import type { CurvePictureProps } from '../curves/CurveViewOptions';
+import { precipitationCurve } from './precipitationCurve';
+import { getMainType, isWet } from './precipitationSpells';
+import { PrecipitationTotals } from './PrecipitationTotals';
 
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
+function TypePicture({ value, sample: { hours }, context, size }: CurvePictureProps) {
+  const middleHour = hours[Math.floor(hours.length / 2)];
+  const symbol = isWet(value)
+    ? getMainType(hours, context.forecast.enabledSourceIds)
+    : getSkySymbol(middleHour?.consensus?.cloudPct ?? null);
+  return <WeatherSymbolImage symbol={symbol} isDaylight={middleHour?.isDaylight ?? true} size={size} />;
 }
 
-export const precipitationView: QuickView = {
-  id: 'precipitation',
+export const precipitationView = createCurveView({
+  curve: precipitationCurve,
   icon: Droplets,
-  region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
-};
+  Picture: TypePicture,
+  RangeSection: PrecipitationTotals,
+});

@@ -1,16 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
-import type { QuickView } from '../QuickView';
+import { createCurveView } from '../curves/createCurveView';
+import { Barometer } from './Barometer';
+import { pressureCurve } from './pressureCurve';
 
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
-
-export const pressureView: QuickView = {
-  id: 'pressure',
-  icon: Gauge,
-  region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
-};
+export const pressureView = createCurveView({ curve: pressureCurve, icon: Gauge, Picture: Barometer });

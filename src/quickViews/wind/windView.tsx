@@ -1,16 +1,7 @@
 import Wind from 'lucide-react-native/icons/wind';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
-import type { QuickView } from '../QuickView';
+import { createCurveView } from '../curves/createCurveView';
+import { WindCompass } from './WindCompass';
+import { windCurve } from './windCurve';
 
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
-
-export const windView: QuickView = {
-  id: 'wind',
-  icon: Wind,
-  region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
-};
+export const windView = createCurveView({ curve: windCurve, icon: Wind, Picture: WindCompass });
