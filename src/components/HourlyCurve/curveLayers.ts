@@ -1,4 +1,5 @@
 import { SOURCE_IDS, type SourceId } from '../../domain/forecast';
+import { HOUR_MS } from '../../domain/time';
 import { colors } from '../../styles/tokens';
 import type { ChartLayer, MarkerShape } from '../TimeChart/chartSpec';
 import { isInterpolated, type CurveSample } from './curveSamples';
@@ -6,6 +7,10 @@ import { isInterpolated, type CurveSample } from './curveSamples';
 const MARKER_SHAPES: Record<SourceId, MarkerShape> = { fmi: 'circle', metno: 'diamond', openmeteo: 'square' };
 const MARKERS_PER_SOURCE = 3;
 const DIMMED_OPACITY = 0.3;
+/** Lets the source lines stand out against the bars. */
+const BAR_OPACITY = 0.7;
+/** With more samples than this, the full width of the consensus would cover the sources. */
+const MAX_WIDE_LINE_SAMPLE_COUNT = 48;
 
 interface CurveLayerOptions {
   samples: readonly CurveSample[];
@@ -34,10 +39,16 @@ function buildConsensusLayer({ samples, focusedSourceId, getBarColor }: CurveLay
         ? [{ time: start, durationMs: end - start, value: consensus, color: getBarColor(sample) }]
         : [];
     });
-    return { kind: 'bars', bars, durationMs: 0, opacity };
+    return { kind: 'bars', bars, durationMs: HOUR_MS, opacity: opacity * BAR_OPACITY };
   }
   const points = samples.map(({ time, consensus }) => ({ time, value: consensus }));
-  return { kind: 'line', points, color: colors.consensus, width: samples.length > 48 ? 2.25 : 3, opacity };
+  return {
+    kind: 'line',
+    points,
+    color: colors.consensus,
+    width: samples.length > MAX_WIDE_LINE_SAMPLE_COUNT ? 2.25 : 3,
+    opacity,
+  };
 }
 
 function getSourceStyle(sourceId: SourceId, { enabledSourceIds, focusedSourceId }: CurveLayerOptions) {

@@ -10,7 +10,7 @@ import {
 
 import { clamp } from '../../domain/numbers';
 import { playSelectionHaptic } from '../Touchable/playSelectionHaptic';
-import type { ChartScales } from './chartGeometry';
+import { layoutCursorMarkers, type ChartScales } from './chartGeometry';
 import { styles } from './ChartScrubber.styles';
 
 export interface ChartCursor {
@@ -32,7 +32,8 @@ interface ChartScrubberProps {
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function ChartScrubber({ cursor, scales: { getX, getY }, spokenLabel }: ChartScrubberProps) {
+export function ChartScrubber({ cursor, scales, spokenLabel }: ChartScrubberProps) {
+  const { getX } = scales;
   const { times, selectedIndex, onSelect, markers, spokenValue } = cursor;
 
   function selectIndex(index: number) {
@@ -71,8 +72,8 @@ export function ChartScrubber({ cursor, scales: { getX, getY }, spokenLabel }: C
         style={StyleSheet.absoluteFill}
       >
         <View style={[styles.cursor, { transform: [{ translateX: getX(times[selectedIndex] ?? 0) }] }]}>
-          {markers.map(({ key, value, element }) => (
-            <View key={key} style={[styles.marker, { transform: [{ translateY: getY(value) }] }]}>
+          {layoutCursorMarkers(markers, scales).map(({ key, x, y, element }) => (
+            <View key={key} style={[styles.marker, { transform: [{ translateX: x }, { translateY: y }] }]}>
               {element ?? <View style={styles.dot} />}
             </View>
           ))}

@@ -9,6 +9,8 @@ export const PLOT_INSET = 4;
 export const GLYPH_ROW_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_LABEL_GAP = 4;
+const MIN_CURSOR_MARKER_DISTANCE = 7;
+const CURSOR_MARKER_OFFSETS = [0, 11, -11, -21];
 
 /** Relative path commands that start at the centre of the marker. */
 const MARKER_OUTLINES: Record<MarkerShape, string> = {
@@ -68,6 +70,21 @@ export function buildMarkersPath(
       value === null ? '' : `M${getX(time).toFixed(1)},${getY(value).toFixed(1)}${MARKER_OUTLINES[shape]}`,
     )
     .join('');
+}
+
+/** Moves a cursor marker sideways when a later one in `markers` would cover it. */
+export function layoutCursorMarkers<Marker extends { value: number }>(
+  markers: readonly Marker[],
+  { getY }: ChartScales,
+) {
+  const positions: (Marker & { x: number; y: number })[] = [];
+  for (const marker of [...markers].reverse()) {
+    const y = getY(marker.value);
+    const neighbours = positions.filter((position) => Math.abs(position.y - y) < MIN_CURSOR_MARKER_DISTANCE);
+    const x = CURSOR_MARKER_OFFSETS.find((offset) => neighbours.every((position) => position.x !== offset));
+    positions.unshift({ ...marker, x: x ?? 0, y });
+  }
+  return positions;
 }
 
 export function estimateLabelWidth(label: string): number {

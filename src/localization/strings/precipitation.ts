@@ -15,7 +15,10 @@ export const precipitation = defineStrings({
       some: { one: '%{count} of %{total} expects %{type}', other: '%{count} of %{total} expect %{type}' },
       none: 'No source expects any',
     },
-    sourceCount: { one: '%{count} of %{total} expects some', other: '%{count} of %{total} expect some' },
+    sourceCount: {
+      one: '%{count} of %{total} sources expects it',
+      other: '%{count} of %{total} sources expect it',
+    },
     dry: 'Dry',
     probablyDry: 'Probably dry',
     dryUntil: 'No rain or snow expected before %{time}',

@@ -4,7 +4,7 @@ export const wind = defineStrings({
   en: {
     title: 'Wind',
     loadFailed: 'The wind forecast didn’t load.',
-    peak: 'Strongest %{time}, %{wind}',
+    peak: 'Strongest %{moment}, %{wind}',
     peakNow: 'Strongest now, %{wind}',
     steady: 'Steady at %{wind}',
     calmThroughout: 'Calm for the whole period',
@@ -30,7 +30,7 @@ export const wind = defineStrings({
   fi: {
     title: 'Tuuli',
     loadFailed: 'Tuuliennuste ei latautunut.',
-    peak: 'Voimakkain %{time}: %{wind}',
+    peak: 'Voimakkain %{moment}: %{wind}',
     peakNow: 'Voimakkain nyt: %{wind}',
     steady: 'Tasaisesti %{wind}',
     calmThroughout: 'Tyyntä koko jakson ajan',

@@ -129,7 +129,7 @@ export const precipitationCurve: Curve = {
     buildValueAxis({
       values: [0, ...values],
       minSpan: MIN_AXIS_SPAN_MM,
-      tickCount: isDetail ? 4 : 2,
+      tickCount: isDetail ? 4 : 3,
       formatTick: (value) => formatNumber(value, Number.isInteger(value) ? 0 : 1),
     }),
   listFacts: (context) =>

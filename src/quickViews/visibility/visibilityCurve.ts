@@ -13,8 +13,8 @@ import { listExtremeFacts } from '../curves/extremeFacts';
 import { AREA_SWATCH_PATH, LINE_LEGEND_ITEMS } from '../curves/legendItems';
 
 export const FOG_LIMIT_M = 1000;
-/** `colors.warning` at 20 % opacity. */
-const FOG_ZONE_COLOR = `${colors.warning}33`;
+/** `colors.warning` at 15 % opacity. */
+const FOG_ZONE_COLOR = `${colors.warning}26`;
 /** Gives the first kilometre a fifth of a 50 km axis. */
 const AXIS_EXPONENT = 0.4;
 
@@ -86,7 +86,6 @@ function describeRange(context: CurveContext): string {
       count: spell.sourceIds.length,
       sources: formatSourceNames(spell.sourceIds, localizer),
       period: spell.period,
-      distance: formatValue(spell.lowestM, localizer).text,
     });
   const { low } = findExtremes(samples);
   if (!low) return translate('curves.empty');

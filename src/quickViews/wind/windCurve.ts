@@ -73,7 +73,7 @@ function getHeadline({ samples: [sample], localizer }: CurveContext): Quantity |
 }
 
 function describeRange({ samples, localizer, now }: CurveContext): string {
-  const { translate, formatWindSpeed, formatNumber, formatDayTime, units } = localizer;
+  const { translate, formatWindSpeed, formatNumber, formatMoment, units } = localizer;
   const { low, high } = findExtremes(samples);
   if (!low || !high || classifyStrength(high.value) === 'calm') return translate('wind.calmThroughout');
   const speed = formatWindSpeed(high.value);
@@ -84,7 +84,7 @@ function describeRange({ samples, localizer, now }: CurveContext): string {
       : translate('wind.withGusts', { speed, gust: formatNumber(convertWindSpeed(gustMs, units.wind)) });
   if (formatWindSpeed(low.value) === speed) return translate('wind.steady', { wind });
   if (high.sample.start <= now) return translate('wind.peakNow', { wind });
-  return translate('wind.peak', { wind, time: formatDayTime(high.sample.start, now) });
+  return translate('wind.peak', { wind, moment: formatMoment(high.sample.start, now) });
 }
 
 function describeSample(windMs: number, sample: CurveSample, { localizer }: CurveContext): [string, string] {
