@@ -28,12 +28,14 @@ export function ConsensusHeader({ forecast, onCompare }: ConsensusHeaderProps) {
   const [hour] = forecast.hours;
   const today = forecast.days[0]?.consensus;
   const isLoading = forecast.status === 'loading';
+  // When every source is stale, the update time and the banner say so once.
+  const hasCurrentSource = forecast.sources.some((source) => source.status === 'ok');
 
   function getSourceValue({ id, status, fetchedAt }: SourceState): SourceValue | undefined {
     const point = hour?.points[id];
     if (!point) return undefined;
     const age =
-      status === 'stale' && fetchedAt !== null
+      status === 'stale' && hasCurrentSource && fetchedAt !== null
         ? translate('card.sourceAge', { time: formatDayTime(fetchedAt, point.time) })
         : undefined;
     return {

@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     flexBasis: 0,
     minHeight: 58,
     gap: spacing.xxs,
-    paddingLeft: 10,
+    paddingLeft: 9,
     paddingRight: spacing.xxs,
     paddingVertical: spacing.sm,
     borderRadius: radius.inset,
@@ -24,6 +24,6 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   stackedTile: { flexBasis: 'auto', maxWidth: '100%' },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  dimmed: { opacity: 0.6 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dimmed: { opacity: 0.7 },
 });

@@ -46,7 +46,7 @@ export const card = defineStrings({
       },
       bothWet: 'Both expect %{type} %{moment}.',
       allWet: 'All expect %{type} %{moment}.',
-      dry: 'The next %{hourCount} hours look dry.',
+      dry: 'They expect the next %{hourCount} hours to stay dry.',
     },
   },
   fi: {
@@ -94,7 +94,7 @@ export const card = defineStrings({
       },
       bothWet: 'Molemmat ennustavat %{type} %{moment}.',
       allWet: 'Kaikki ennustavat %{type} %{moment}.',
-      dry: 'Seuraavat %{hourCount} tuntia näyttävät poutaisilta.',
+      dry: 'Mikään niistä ei ennusta sadetta seuraavaan %{hourCount} tuntiin.',
     },
   },
 });
