@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { MAX_RESPONSE_BYTES } from '../../src/services/http/createHttpClient';
 import type { HttpClient } from '../../src/services/http/HttpClient';
 import { ProviderError } from '../../src/services/http/ProviderError';
+import { buildRequestUrl } from './buildRequestUrl';
 import { startLoopbackServer, type RecordedRequest, type Reply } from './loopbackServer';
 
 /** More decimals than any request may carry. */
@@ -75,14 +76,8 @@ export function describeClientFaults(name: string, { hosts, getValidReply, call 
     test('returns finite numbers or a ProviderError for any mutation of a valid body', async () => {
       const property = fc.asyncProperty(mutationArbitrary, async (mutate) => {
         const http: HttpClient = {
-          get: async ({ url, params = {}, headers = {} }) => {
-            const pairs = Object.entries(params).flatMap(([key, value]) =>
-              [value].flat().map((element) => [key, String(element)]),
-            );
-            const reply = getValidReply({
-              url: new URL(`${url}${pairs.length > 0 ? '?' : ''}${new URLSearchParams(pairs)}`),
-              headers,
-            });
+          get: async (request) => {
+            const reply = getValidReply({ url: buildRequestUrl(request), headers: request.headers ?? {} });
             return {
               status: reply.status ?? 200,
               headers: reply.headers ?? {},
