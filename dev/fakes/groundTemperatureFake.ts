@@ -1,6 +1,33 @@
+import type { Coordinates } from '../../src/domain/coordinates';
+import { roundTo } from '../../src/domain/numbers';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import type { GroundTemperatureClient } from '../../src/services/interfaces/GroundTemperatureClient';
 import type { Scenario } from '../scenarios';
+import { simulateProviderRequest } from './simulateRequest';
+import { getClimateTempC, sampleWeather } from './weatherModel';
 
-export function createFakeGroundTemperatureClient(_scenario: Scenario): GroundTemperatureClient {
-  return {};
+const HOUR_COUNT = 8 * 24;
+/** A daily mean at which clear nights bring frost and cloudy ones do not. */
+const FROST_SEASON_MEAN_C = 11.5;
+
+/** Under a clear sky the ground is colder than the air at night and warmer by day. */
+function sampleGroundTempC(coordinates: Coordinates, time: number): number {
+  const { tempC, cloudPct } = sampleWeather(coordinates, time);
+  const solarHour = time / HOUR_MS + coordinates.lon / 15;
+  return tempC - 1 + (3 - cloudPct / 45) * Math.cos(((solarHour - 14) / 24) * 2 * Math.PI);
+}
+
+export function createFakeGroundTemperatureClient(scenario: Scenario): GroundTemperatureClient {
+  return {
+    fetchHours: (coordinates) =>
+      simulateProviderRequest(scenario, () => {
+        const start = Math.floor(Date.now() / DAY_MS) * DAY_MS;
+        const offsetC =
+          scenario === 'inSeason' ? FROST_SEASON_MEAN_C - getClimateTempC(coordinates, start) : 0;
+        return Array.from({ length: HOUR_COUNT }, (_, hourIndex) => {
+          const time = start + hourIndex * HOUR_MS;
+          return { time, tempC: roundTo(sampleGroundTempC(coordinates, time) + offsetC, 1) };
+        });
+      }),
+  };
 }

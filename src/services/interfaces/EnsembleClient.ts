@@ -1,1 +1,7 @@
-export type EnsembleClient = object;
+import type { Coordinates } from '../../domain/coordinates';
+import type { EnsembleDay } from '../../domain/ensemble';
+
+export interface EnsembleClient {
+  /** Ascending from the local today. A day without members is omitted. Never empty. */
+  fetchDays(coordinates: Coordinates): Promise<EnsembleDay[]>;
+}
