@@ -1,16 +1,13 @@
 import Thermometer from 'lucide-react-native/icons/thermometer';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
 import type { QuickView } from '../QuickView';
-
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
+import { FeelsLikeCard } from './FeelsLikeCard';
+import { FeelsLikeDetail } from './FeelsLikeDetail';
 
 export const feelsLikeView: QuickView = {
   id: 'feelsLike',
   icon: Thermometer,
   region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
+  Card: FeelsLikeCard,
+  Detail: FeelsLikeDetail,
 };

@@ -1,16 +1,13 @@
 import Snowflake from 'lucide-react-native/icons/snowflake';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
 import type { QuickView } from '../QuickView';
-
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
+import { FrostCard } from './FrostCard';
+import { FrostDetail } from './FrostDetail';
 
 export const frostView: QuickView = {
   id: 'frost',
   icon: Snowflake,
   region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
+  Card: FrostCard,
+  Detail: FrostDetail,
 };

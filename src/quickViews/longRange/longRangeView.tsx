@@ -1,16 +1,13 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
 import type { QuickView } from '../QuickView';
-
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
+import { LongRangeCard } from './LongRangeCard';
+import { LongRangeDetail } from './LongRangeDetail';
 
 export const longRangeView: QuickView = {
   id: 'longRange',
   icon: CalendarRange,
   region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
+  Card: LongRangeCard,
+  Detail: LongRangeDetail,
 };

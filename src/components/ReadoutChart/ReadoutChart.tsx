@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { colors } from '../../styles/tokens';
+import { AppText } from '../AppText/AppText';
+import { StatRow, type Stat } from '../StatRow/StatRow';
+import type { ChartSpec } from '../TimeChart/chartSpec';
+import { TimeChart } from '../TimeChart/TimeChart';
+
+const PLOT_HEIGHT = 180;
+
+export interface Readout {
+  title: string;
+  stats: Stat[];
+  /** The position of the cursor's dot, in the unit of the axis. */
+  markerValue: number;
+}
+
+interface ReadoutChartProps<Point> {
+  spec: ChartSpec;
+  /** The cursor's stops, ascending. */
+  points: readonly Point[];
+  initialIndex?: number;
+  getReadout: (point: Point) => Readout;
+  spokenLabel: string;
+}
+
+/** A scrubbable chart under the values of its selected point. Place it in a DetailSection. */
+export function ReadoutChart<Point extends { time: number }>({
+  spec,
+  points,
+  initialIndex = 0,
+  getReadout,
+  spokenLabel,
+}: ReadoutChartProps<Point>) {
+  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
+  // `points` gets shorter as time passes.
+  const selectedIndex = Math.min(requestedIndex, points.length - 1);
+  const point = points[selectedIndex];
+  if (!point) return null;
+
+  const { title, stats, markerValue } = getReadout(point);
+  const spokenStats = stats.map(({ label, value, spokenValue = value }) => `${label} ${spokenValue}`);
+  return (
+    <>
+      <AppText variant="label" color={colors.link}>
+        {title}
+      </AppText>
+      <StatRow stats={stats} />
+      <TimeChart
+        spec={spec}
+        height={PLOT_HEIGHT}
+        spokenLabel={spokenLabel}
+        cursor={{
+          times: points.map(({ time }) => time),
+          selectedIndex,
+          onSelect: setRequestedIndex,
+          markers: [{ key: 'selected', value: markerValue }],
+          spokenValue: `${title}: ${spokenStats.join(', ')}`,
+        }}
+      />
+    </>
+  );
+}

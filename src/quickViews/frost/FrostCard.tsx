@@ -1,0 +1,54 @@
+import { ColumnChart, type Column } from '../../components/ColumnChart/ColumnChart';
+import { summarizeFrostNights, type FrostNight, type GroundTemperature } from '../../domain/frost';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useNow } from '../../hooks/useNow';
+import { capitalize } from '../../localization/timeFormatters';
+import { CARD_PICTURE_HEIGHT, QuickViewCard, type CardContent } from '../frame/QuickViewCard';
+import type { QuickViewProps } from '../QuickView';
+import { describeFrost, describeNight, formatNight, RISK_COLORS } from './frostText';
+import { useGroundTemperatures } from './useGroundTemperatures';
+
+const NIGHT_COUNT = 5;
+const MIN_SCALE_MAXIMUM_C = 4;
+/** The column labels take the rest. */
+const BAR_AREA_HEIGHT = CARD_PICTURE_HEIGHT - 24;
+
+export function FrostCard({ place }: QuickViewProps) {
+  const localizer = useLocalizer();
+  const now = useNow();
+  const remoteData = useGroundTemperatures(place);
+
+  /** `value` stays in °C, so that the bars start at the freezing point in both units. */
+  function buildColumn(night: FrostNight): Column {
+    const { lowest, value, spokenLabel } = describeNight(night, 0, now, localizer);
+    return {
+      key: night.dayNumber,
+      label: capitalize(formatNight(night, 'column', now, localizer)),
+      value: lowest?.tempC ?? null,
+      valueLabel: value,
+      color: RISK_COLORS[night.risk],
+      spokenLabel,
+    };
+  }
+
+  function getContent(temperatures: GroundTemperature[]): CardContent {
+    const nights = summarizeFrostNights(temperatures, place.timeZone, now, NIGHT_COUNT);
+    if (nights.every((night) => night.risk === 'unknown'))
+      return { emptyMessage: localizer.translate('frost.empty') };
+    const { risk, headline, sentence } = describeFrost(nights, now, localizer);
+    return {
+      headline,
+      headlineColor: RISK_COLORS[risk],
+      sentence,
+      picture: (
+        <ColumnChart
+          columns={nights.map(buildColumn)}
+          height={BAR_AREA_HEIGHT}
+          minScaleMaximum={MIN_SCALE_MAXIMUM_C}
+        />
+      ),
+    };
+  }
+
+  return <QuickViewCard remoteData={remoteData} getContent={getContent} providerIds={['openmeteo']} />;
+}
