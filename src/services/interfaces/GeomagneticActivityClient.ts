@@ -1,1 +1,6 @@
-export type GeomagneticActivityClient = object;
+import type { Magnetometer } from '../../domain/spaceWeather';
+
+export interface GeomagneticActivityClient {
+  /** The stations that have a value. A value can be days old. */
+  fetchMagnetometers(): Promise<Magnetometer[]>;
+}
