@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 3, paddingTop: 6 },
   segment: { flex: 1, gap: spacing.sm },
   track: { height: 10, borderRadius: radius.full },
+  // A long word may extend past its segment, so that it does not break on a narrow screen.
+  label: { marginHorizontal: -6 },
   marker: {
     position: 'absolute',
     top: 0,

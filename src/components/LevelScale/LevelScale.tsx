@@ -19,13 +19,15 @@ export function LevelScale({ segments, position, spokenLabel }: LevelScaleProps)
       {segments.map(({ label, color }, segmentIndex) => (
         <View key={segmentIndex} style={styles.segment}>
           <View style={[styles.track, { backgroundColor: color }]} />
-          <ChartLabel
-            align="center"
-            numberOfLines={2}
-            isEmphasized={segmentIndex === Math.floor(clamp(position, 0, segments.length - 1))}
-          >
-            {label}
-          </ChartLabel>
+          <View style={styles.label}>
+            <ChartLabel
+              align="center"
+              numberOfLines={2}
+              isEmphasized={segmentIndex === Math.floor(clamp(position, 0, segments.length - 1))}
+            >
+              {label}
+            </ChartLabel>
+          </View>
         </View>
       ))}
       <View style={[styles.marker, { left: `${markerPercentage}%` }]} />

@@ -1,16 +1,13 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
 import type { QuickView } from '../QuickView';
-
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
+import { AirQualityCard } from './AirQualityCard';
+import { AirQualityDetail } from './AirQualityDetail';
 
 export const airQualityView: QuickView = {
   id: 'airQuality',
   icon: Leaf,
   region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
+  Card: AirQualityCard,
+  Detail: AirQualityDetail,
 };

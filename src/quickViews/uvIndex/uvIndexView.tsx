@@ -1,16 +1,13 @@
 import Sun from 'lucide-react-native/icons/sun';
 
-import { QuickViewCard } from '../frame/QuickViewCard';
 import type { QuickView } from '../QuickView';
-
-function Scaffold() {
-  return <QuickViewCard remoteData={{ status: 'loading' }} getContent={() => ({ emptyMessage: '' })} />;
-}
+import { UvIndexCard } from './UvIndexCard';
+import { UvIndexDetail } from './UvIndexDetail';
 
 export const uvIndexView: QuickView = {
   id: 'uvIndex',
   icon: Sun,
   region: 'worldwide',
-  Card: Scaffold,
-  Detail: Scaffold,
+  Card: UvIndexCard,
+  Detail: UvIndexDetail,
 };

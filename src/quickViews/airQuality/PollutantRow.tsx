@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { Row } from '../../components/Row/Row';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { colors } from '../../styles/tokens';
+import { getAirQualityLevel, LEVEL_COLORS, type PollutantReading } from './airQualityHours';
+import { formatConcentration } from './formatConcentration';
+import { styles } from './PollutantRow.styles';
+
+export function PollutantRow({
+  reading: { pollutant, concentration, index },
+}: {
+  reading: PollutantReading;
+}) {
+  const localizer = useLocalizer();
+  const { translate } = localizer;
+  const level = index === null ? undefined : getAirQualityLevel(index);
+  const name = translate(`airQuality.pollutant.${pollutant}`);
+  const levelLabel = level ? translate(`airQuality.level.${level}`) : translate('common.noData');
+  const { value, spokenValue } = formatConcentration(concentration, localizer);
+  return (
+    <Row
+      leading={
+        <View style={[styles.swatch, { backgroundColor: level ? LEVEL_COLORS[level] : colors.outline }]} />
+      }
+      title={name}
+      subtitle={`${translate(`airQuality.formula.${pollutant}`)} · ${levelLabel}`}
+      value={value}
+      spokenLabel={`${name}: ${spokenValue}, ${levelLabel}`}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { ColumnChart } from '../../components/ColumnChart/ColumnChart';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { CARD_PICTURE_HEIGHT, QuickViewCard, type CardContent } from '../frame/QuickViewCard';
+import type { QuickViewProps } from '../QuickView';
+import { buildKpColumns, getChanceTextColor } from './auroraCharts';
+import { describeTonight, formatAuroraHeadline } from './auroraText';
+import { MagnetometerScale } from './MagnetometerScale';
+import { AURORA_PROVIDER_IDS, useAurora, type AuroraData } from './useAurora';
+import { styles } from './AuroraCard.styles';
+
+/** The picture's height without the labels under the columns. */
+const COLUMN_HEIGHT = CARD_PICTURE_HEIGHT - 22;
+const MIN_SCALE_KP = 5;
+
+export function AuroraCard({ place, forecast }: QuickViewProps) {
+  const remoteData = useAurora({ place, forecast });
+  const localizer = useLocalizer();
+  const { translate } = localizer;
+
+  function getContent({ tonight, hours, magnetometer, failure, now }: AuroraData): CardContent {
+    const hasKp = hours.some((hour) => hour.kp !== null);
+    if (!hasKp && !magnetometer) return { emptyMessage: translate('aurora.noKp') };
+
+    const description = describeTonight(tonight, place, now, localizer);
+    const failureText = failure && translate(`aurora.failure.${failure.provider}`);
+    // Without Kp, the description of an unknown chance would only repeat the failure.
+    const sentences =
+      failure?.provider === 'kp' && tonight?.bestHour.chance === 'unknown'
+        ? [failureText]
+        : [description, failureText];
+    return {
+      headline: formatAuroraHeadline(tonight, now, localizer),
+      headlineColor: tonight && getChanceTextColor(tonight.bestHour.chance),
+      sentence: sentences.join(' ').trim(),
+      picture:
+        magnetometer && !hasKp ? (
+          <View style={styles.picture}>
+            <MagnetometerScale magnetometer={magnetometer} />
+          </View>
+        ) : (
+          <ColumnChart
+            columns={buildKpColumns(hours, localizer)}
+            height={COLUMN_HEIGHT}
+            minScaleMaximum={MIN_SCALE_KP}
+          />
+        ),
+    };
+  }
+
+  return <QuickViewCard remoteData={remoteData} getContent={getContent} providerIds={AURORA_PROVIDER_IDS} />;
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText/AppText';
+import { POLLEN_SPECIES, type PollenBulletin, type PollenLevels } from '../../domain/pollen';
+import { HOUR_MS } from '../../domain/time';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useNow } from '../../hooks/useNow';
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
+import type { QuickViewProps } from '../QuickView';
+import { PollenMeter } from './PollenMeter';
+import {
+  buildPollenReport,
+  describeMissingReport,
+  describeSource,
+  formatPollenLevel,
+  summarizeLevels,
+} from './pollenReport';
+import { SeasonCalendar } from './SeasonCalendar';
+import { POLLEN_PROVIDER_IDS, usePollen } from './usePollen';
+import { styles } from './PollenCard.styles';
+
+const CALENDAR_ROW_HEIGHT = 16;
+
+function SpeciesGrid({ levels }: { levels: PollenLevels }) {
+  const localizer = useLocalizer();
+  const isStacked = useIsStackedLayout();
+  return (
+    <View style={styles.grid}>
+      {POLLEN_SPECIES.map((species) => {
+        const name = localizer.translate(`pollen.species.${species}`);
+        return (
+          <View
+            key={species}
+            accessible
+            aria-label={`${name}: ${formatPollenLevel(levels[species], localizer)}`}
+            style={isStacked ? styles.stackedCell : styles.cell}
+          >
+            <AppText variant="caption" weight="medium">
+              {name}
+            </AppText>
+            <PollenMeter level={levels[species]} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function PollenCard({ place }: QuickViewProps) {
+  const remoteData = usePollen();
+  const localizer = useLocalizer();
+  const now = useNow(HOUR_MS);
+
+  function getContent(bulletin: PollenBulletin): CardContent {
+    const report = buildPollenReport(bulletin, place, now);
+    if (!report) {
+      return {
+        ...describeMissingReport(bulletin, now, localizer),
+        picture: <SeasonCalendar now={now} rowHeight={CALENDAR_ROW_HEIGHT} />,
+      };
+    }
+    const levels = report.site[report.period];
+    const { label, color, speciesList } = summarizeLevels(levels, localizer);
+    return {
+      headline: label,
+      headlineColor: color,
+      sentence: [speciesList, describeSource(report, localizer)].filter(Boolean).join('. '),
+      picture: <SpeciesGrid levels={levels} />,
+    };
+  }
+
+  return <QuickViewCard remoteData={remoteData} getContent={getContent} providerIds={POLLEN_PROVIDER_IDS} />;
+}
