@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 
 import { useSettingsStore } from '../store/settingsStore';
-import { resolveQuickView } from './availableViews';
+import { getEnabledViews } from './availableViews';
 import { QuickViewContext } from './frame/QuickViewContext';
 import { useQuickViewPicker } from './frame/useQuickViewPicker';
 import type { QuickViewProps } from './QuickView';
+import { resolveQuickView } from './resolveQuickView';
 
 /** The place's selected quick view as a section of the weather card. */
 export function QuickViewSection({ place, forecast }: QuickViewProps) {
   const disabledIds = useSettingsStore((settings) => settings.disabledQuickViews);
-  const view = resolveQuickView(place, disabledIds);
+  const view = resolveQuickView(place, getEnabledViews(disabledIds));
   const openPicker = useQuickViewPicker(place, view?.id);
   if (!view) return null;
 

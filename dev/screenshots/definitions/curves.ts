@@ -1,5 +1,7 @@
+import { SOURCE_IDS } from '../../../src/domain/forecast';
 import type { QuickViewId } from '../../../src/domain/quickViewIds';
 import type { Translate } from '../../../src/localization/translator';
+import { CACHE_KEY_PREFIX } from '../../../src/services/query/queryPersister';
 import { dragTouch } from '../../browser/dragTouch';
 import type { AppPage } from '../../browser/openApp';
 import { HELSINKI, MALAGA, TAMPERE, UTSJOKI } from '../../samplePlaces';
@@ -64,8 +66,14 @@ export const screenshots: Screenshot[] = [
     showsLoading: true,
   }),
   ...defineDetailScreenshot('wind', 'stale', {
-    prepare: ({ restart }) =>
-      restart({ path: '/place/tampere/view/wind', scenario: 'offline', time: EIGHT_HOURS_LATER }),
+    prepare: async ({ page, restart }) => {
+      await page.waitForFunction(
+        ([prefix, count]) =>
+          Object.keys(localStorage).filter((key) => key.startsWith(prefix)).length >= count,
+        [CACHE_KEY_PREFIX, SOURCE_IDS.length] as const,
+      );
+      await restart({ path: '/place/tampere/view/wind', scenario: 'offline', time: EIGHT_HOURS_LATER });
+    },
   }),
   { name: 'picker-finland', places: [TAMPERE], prepare: openPicker },
   {

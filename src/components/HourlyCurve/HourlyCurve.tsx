@@ -37,7 +37,7 @@ function buildCursor({ samples, sourceIds, ...cursor }: CurveSelection): ChartCu
   return {
     ...cursor,
     times: samples.map((sample) => sample.time),
-    markers: consensus === null ? sourceMarkers : [...sourceMarkers, { key: 'consensus', value: consensus }],
+    markers: consensus === null ? sourceMarkers : [{ key: 'consensus', value: consensus }, ...sourceMarkers],
   };
 }
 

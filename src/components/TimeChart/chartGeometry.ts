@@ -10,7 +10,7 @@ export const GLYPH_ROW_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_LABEL_GAP = 4;
 const MIN_CURSOR_MARKER_DISTANCE = 7;
-const CURSOR_MARKER_OFFSETS = [0, 11, -11, -21];
+const CURSOR_MARKER_OFFSETS = [0, 11, 21, 31];
 
 /** Relative path commands that start at the centre of the marker. */
 const MARKER_OUTLINES: Record<MarkerShape, string> = {
@@ -72,17 +72,17 @@ export function buildMarkersPath(
     .join('');
 }
 
-/** Moves a cursor marker sideways when a later one in `markers` would cover it. */
+/** Moves a cursor marker to the right when it would cover an earlier one of `markers`. */
 export function layoutCursorMarkers<Marker extends { value: number }>(
   markers: readonly Marker[],
   { getY }: ChartScales,
 ) {
   const positions: (Marker & { x: number; y: number })[] = [];
-  for (const marker of [...markers].reverse()) {
+  for (const marker of markers) {
     const y = getY(marker.value);
     const neighbours = positions.filter((position) => Math.abs(position.y - y) < MIN_CURSOR_MARKER_DISTANCE);
     const x = CURSOR_MARKER_OFFSETS.find((offset) => neighbours.every((position) => position.x !== offset));
-    positions.unshift({ ...marker, x: x ?? 0, y });
+    positions.push({ ...marker, x: x ?? 0, y });
   }
   return positions;
 }

@@ -16,11 +16,12 @@ export const curves = defineStrings({
     spread: {
       within: 'The sources are within %{spread} of each other at this time.',
       equal: 'The sources agree at this time.',
-      single: 'Only one source counts at this time, so there is nothing to compare.',
+      single: 'Only one source counts at this time.',
       none: 'No source in use has a value for this time.',
     },
     sourceRange: 'Range of sources',
     focusHint: 'Tap a source to bring its line forward.',
+    openSettings: 'Open Settings',
     noValue: 'No value for this time',
     interpolated: 'Estimated from 6-hour steps',
     empty: 'The sources in use don’t forecast this here. You can switch on more of them in Settings.',
@@ -44,11 +45,12 @@ export const curves = defineStrings({
     spread: {
       within: 'Lähteet eroavat tässä kohdassa enintään %{spread}.',
       equal: 'Lähteet ovat tässä kohdassa yksimielisiä.',
-      single: 'Tässä kohdassa on mukana vain yksi lähde, joten vertailtavaa ei ole.',
+      single: 'Tässä kohdassa on mukana vain yksi lähde.',
       none: 'Käytössä olevilla lähteillä ei ole arvoa tälle ajalle.',
     },
     sourceRange: 'Vaihteluväli',
     focusHint: 'Korosta lähteen käyrä napauttamalla sen nimeä.',
+    openSettings: 'Avaa asetukset',
     noValue: 'Ei arvoa tälle ajalle',
     interpolated: 'Arvio 6 tunnin jaksosta',
     empty:

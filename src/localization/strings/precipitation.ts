@@ -22,7 +22,7 @@ export const precipitation = defineStrings({
     dry: 'Dry',
     probablyDry: 'Probably dry',
     dryUntil: 'No rain or snow expected before %{time}',
-    nextChance: 'Next chance of %{type} %{time}',
+    nextChance: 'Next chance of %{type} %{moment}',
     noneAhead: 'Dry as far as the forecast goes',
     totalsTitle: 'Total in %{range}',
     totalsNote:
@@ -49,7 +49,7 @@ export const precipitation = defineStrings({
     dry: 'Poutaa',
     probablyDry: 'Luultavasti poutaa',
     dryUntil: 'Poutaa ainakin %{time} asti',
-    nextChance: 'Seuraavaksi ehkä %{type} %{time}',
+    nextChance: 'Seuraavaksi ehkä %{type} %{moment}',
     noneAhead: 'Poutaa koko ennusteen ajan',
     totalsTitle: 'Kertymä, %{range}',
     totalsNote: 'Määrät ovat vettä: 1 mm vastaa noin 1 cm:ä lunta. Konsensus on kertymien mediaani.',

@@ -8,7 +8,7 @@ export const wind = defineStrings({
     peakNow: 'Strongest now, %{wind}',
     steady: 'Steady at %{wind}',
     calmThroughout: 'Calm for the whole period',
-    withGusts: '%{speed} with gusts of %{gust}',
+    withGusts: '%{speed} (gusts %{gust})',
     strength: {
       calm: 'Calm',
       light: 'Light %{name}',

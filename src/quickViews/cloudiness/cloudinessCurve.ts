@@ -6,7 +6,7 @@ import type { Localizer } from '../../localization/localizer';
 import { capitalize } from '../../localization/timeFormatters';
 import type { Curve, CurveContext, CurveFact, Quantity } from '../curves/Curve';
 import { formatSpell } from '../curves/curveTexts';
-import { LINE_LEGEND_ITEMS } from '../curves/legendItems';
+import { CONSENSUS_LEGEND_ITEM } from '../curves/legendItems';
 
 const MIN_SPELL_MS = 2 * HOUR_MS;
 const SKY_BY_SYMBOL: Record<string, Sky> = { clear: 'clear', mostlyClear: 'clear', cloudy: 'overcast' };
@@ -65,7 +65,7 @@ function listFacts(context: CurveContext): CurveFact[] {
 export const cloudinessCurve: Curve = {
   id: 'cloudiness',
   field: 'cloudPct',
-  legend: LINE_LEGEND_ITEMS,
+  legend: [CONSENSUS_LEGEND_ITEM],
   formatValue,
   describeRange,
   listFacts,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -39,7 +40,7 @@ export function CurveDetail({
     isDetail: true,
     focusedSourceId,
   });
-  const chartHeight = clamp(useWindowDimensions().height * 0.27, 170, 260);
+  const chartHeight = clamp(useWindowDimensions().width * 0.6, 170, 260);
   const { samples, localizer } = context;
   const { translate } = localizer;
   const selectedIndex = findSampleIndex(samples, selectedTime);
@@ -49,7 +50,11 @@ export function CurveDetail({
     if (!sample || !hasValues)
       return (
         <DetailSection>
-          <StateMessage icon={icon} message={translate('curves.empty')} />
+          <StateMessage
+            icon={icon}
+            message={translate('curves.empty')}
+            action={{ label: translate('curves.openSettings'), onPress: () => router.navigate('/settings') }}
+          />
         </DetailSection>
       );
     return (
@@ -78,7 +83,10 @@ export function CurveDetail({
               spokenValue: describeSampleAloud(curve, sample, context),
             }}
           />
-          <CurveLegend items={curve.legend} />
+          <CurveLegend
+            items={curve.legend}
+            hasRange={samples.some(({ enabledValues }) => enabledValues.length > 1)}
+          />
         </DetailSection>
         <CurveSourceRows
           curve={curve}

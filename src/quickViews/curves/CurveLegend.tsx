@@ -6,13 +6,20 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
 import type { LegendItem } from './Curve';
 import { styles } from './CurveLegend.styles';
+import { RANGE_LEGEND_ITEM } from './legendItems';
+
+interface CurveLegendProps {
+  items: readonly LegendItem[];
+  /** Whether the chart has a band between the sources. */
+  hasRange: boolean;
+}
 
 /** The source rows are the legend of the thin lines. */
-export function CurveLegend({ items }: { items: readonly LegendItem[] }) {
+export function CurveLegend({ items, hasRange }: CurveLegendProps) {
   const { translate } = useLocalizer();
   return (
     <View aria-hidden style={styles.legend}>
-      {items.map(({ labelKey, color, path }) => (
+      {(hasRange ? [...items, RANGE_LEGEND_ITEM] : items).map(({ labelKey, color, path }) => (
         <View key={labelKey} style={styles.item}>
           <Svg width={14} height={14} viewBox="-7 -7 14 14">
             <Path d={path} fill={color} />

@@ -1,10 +1,11 @@
-import { greatest, least } from 'd3-array';
+import { greatest, groups, least } from 'd3-array';
 
 import {
   buildAmountSamples,
   buildInstantSamples,
   type CurveSample,
 } from '../../components/HourlyCurve/curveSamples';
+import { computeMean } from '../../domain/numbers';
 import { HOUR_MS } from '../../domain/time';
 import type { Curve, CurveContext } from './Curve';
 
@@ -46,12 +47,13 @@ export function findExtremes(
   return { low: least(points, ({ value }) => value), high: greatest(points, ({ value }) => value) };
 }
 
-/** Splits `samples` into at most `slotCount` runs of equal length, one for each glyph. An incomplete last run is dropped. */
-export function splitIntoSlots(samples: readonly CurveSample[], slotCount: number) {
-  const slotLength = Math.ceil(samples.length / slotCount);
-  return Array.from({ length: Math.floor(samples.length / slotLength) }, (_, slotIndex) => {
-    const slotSamples = samples.slice(slotIndex * slotLength, (slotIndex + 1) * slotLength);
-    const times = slotSamples.map((sample) => sample.time);
-    return { time: (Math.min(...times) + Math.max(...times)) / 2, samples: slotSamples };
-  });
+/** Splits `samples` evenly into at most `maxSlotCount` runs, one for each glyph. `time` is the middle of a run. */
+export function splitIntoSlots(samples: readonly CurveSample[], maxSlotCount: number) {
+  const slotCount = Math.min(maxSlotCount, samples.length);
+  return groups(samples, (_, sampleIndex) => Math.floor((sampleIndex * slotCount) / samples.length)).map(
+    ([, slotSamples]) => ({
+      time: computeMean(slotSamples.map((sample) => sample.time)),
+      samples: slotSamples,
+    }),
+  );
 }

@@ -1,7 +1,7 @@
 import { isInterpolated, type CurveSample } from '../../components/HourlyCurve/curveSamples';
 import { computeSpread } from '../../domain/numbers';
 import type { SourceState } from '../../domain/sourceState';
-import type { TimeRange } from '../../domain/time';
+import { getLocalDayNumber, type TimeRange } from '../../domain/time';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { capitalize } from '../../localization/timeFormatters';
 import type { Curve, CurveContext, Quantity } from './Curve';
@@ -24,7 +24,8 @@ export function formatSampleTime(sample: CurveSample, { localizer, range, now }:
 /** "from 17:00 to Thu 02:00". A start that has passed and an end beyond the range are left out. */
 export function formatSpell({ start, end }: TimeRange, context: CurveContext): string {
   const { localizer, now } = context;
-  const { translate, formatDayTime } = localizer;
+  const { translate, formatDayTime, formatTime, timeZone } = localizer;
+  const isSameDay = getLocalDayNumber(start, timeZone) === getLocalDayNumber(end, timeZone);
   const isOpenEnded = end >= getRangeEnd(context);
   if (start <= now)
     return isOpenEnded
@@ -32,7 +33,7 @@ export function formatSpell({ start, end }: TimeRange, context: CurveContext): s
       : translate('curves.spell.until', { end: formatDayTime(end, now) });
   return translate(isOpenEnded ? 'curves.spell.from' : 'curves.spell.between', {
     start: formatDayTime(start, now),
-    end: formatDayTime(end, start),
+    end: isSameDay ? formatTime(end) : formatDayTime(end, now),
   });
 }
 

@@ -9,7 +9,8 @@ export const RANGE_LEGEND_ITEM: LegendItem = {
   path: AREA_SWATCH_PATH,
 };
 
-export const LINE_LEGEND_ITEMS: readonly LegendItem[] = [
-  { labelKey: 'weather.consensus', color: colors.consensus, path: 'M-7,-1.5h14v3h-14z' },
-  RANGE_LEGEND_ITEM,
-];
+export const CONSENSUS_LEGEND_ITEM: LegendItem = {
+  labelKey: 'weather.consensus',
+  color: colors.consensus,
+  path: 'M-7,-1.5h14v3h-14z',
+};

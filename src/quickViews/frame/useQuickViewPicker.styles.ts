@@ -4,7 +4,6 @@ import { colors, fonts, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   sheet: {
-    paddingHorizontal: spacing.sm,
     borderTopLeftRadius: radius.main,
     borderTopRightRadius: radius.main,
     backgroundColor: colors.surface,
@@ -13,9 +12,7 @@ export const styles = StyleSheet.create({
   option: {
     flexShrink: 1,
     marginLeft: -spacing.lg,
-    fontFamily: fonts.medium,
-    fontSize: 15,
-    lineHeight: 18,
+    fontFamily: fonts.regular,
     color: colors.text,
   },
   separator: { width: 'auto', marginHorizontal: spacing.lg, backgroundColor: colors.divider },

@@ -16,6 +16,9 @@ import { getEnabledViews } from '../availableViews';
 import type { QuickView } from '../QuickView';
 import { styles } from './useQuickViewPicker.styles';
 
+/** The library's rows are 56 pt high whatever the text size, which holds two lines up to this scale. */
+const MAX_OPTION_FONT_SCALE = 1.5;
+
 /** Returns a function that opens the picker. The choice is saved with `place` and passed to `onPick`. */
 export function useQuickViewPicker(
   place: Place,
@@ -24,7 +27,8 @@ export function useQuickViewPicker(
 ): () => void {
   const { showActionSheetWithOptions } = useActionSheet();
   const { translate } = useLocalizer();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(1, MAX_OPTION_FONT_SCALE / fontScale);
   const { bottom } = useSafeAreaInsets();
   const disabledIds = useSettingsStore((settings) => settings.disabledQuickViews);
 
@@ -61,7 +65,7 @@ export function useQuickViewPicker(
         showSeparators: true,
         containerStyle: { ...styles.sheet, maxHeight: height * 0.78, paddingBottom: bottom },
         titleTextStyle: styles.title,
-        textStyle: styles.option,
+        textStyle: { ...styles.option, fontSize: 15 * textScale, lineHeight: 18 * textScale },
         separatorStyle: styles.separator,
       },
       (optionIndex = views.length) => {

@@ -5,14 +5,13 @@ import type { PrecipitationType } from '../../domain/weatherSymbol';
 import type { Localizer } from '../../localization/localizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
-import type { Curve, CurveContext, Quantity } from '../curves/Curve';
+import type { Curve, CurveContext, CurveFact, Quantity } from '../curves/Curve';
 import { getRangeEnd, splitIntoSlots } from '../curves/curveContext';
 import { formatSpell } from '../curves/curveTexts';
-import { RANGE_LEGEND_ITEM } from '../curves/legendItems';
 import { findWetSpells, getMainType, isWet } from './precipitationSpells';
 
 const TYPES = ['rain', 'sleet', 'snow'] as const;
-const GLYPH_COUNT = 24;
+const GLYPH_COUNT = 16;
 const MIN_AXIS_SPAN_MM = 1;
 
 /** A drop, a slanted stroke with a dot, and a flake. */
@@ -78,7 +77,7 @@ function getDryNotice({ hours, forecast, localizer, now }: CurveContext): string
   if (!nextSpell) return translate('precipitation.noneAhead');
   return translate('precipitation.nextChance', {
     type: translate(`precipitation.object.${nextSpell.type}`),
-    time: localizer.formatDayTime(nextSpell.start, now),
+    moment: localizer.formatMoment(nextSpell.start, now),
   });
 }
 
@@ -100,6 +99,22 @@ function describeSample(
   ];
 }
 
+/** A spell that only a minority expects has no consensus amount, so its title gives the count instead. */
+function listFacts(context: CurveContext): CurveFact[] {
+  const { hours, forecast, localizer } = context;
+  return findWetSpells(hours, forecast.enabledSourceIds).map((spell) => {
+    const { type, consensus, enabledValues } = spell;
+    const subtitle = capitalize(formatSpell(spell, context));
+    return consensus !== null && isWet(consensus)
+      ? {
+          title: localizer.translate(`precipitation.type.${type}`),
+          subtitle,
+          quantity: formatValue(consensus, localizer),
+        }
+      : { title: formatExpectation(enabledValues, type, localizer), subtitle };
+  });
+}
+
 function buildGlyphs({ samples, forecast }: CurveContext): ChartGlyph[] {
   return splitIntoSlots(samples, GLYPH_COUNT).flatMap(({ time, samples: slotSamples }) => {
     const wetHours = slotSamples
@@ -114,10 +129,7 @@ function buildGlyphs({ samples, forecast }: CurveContext): ChartGlyph[] {
 export const precipitationCurve: Curve = {
   id: 'precipitation',
   field: 'precipMm',
-  legend: [
-    ...TYPES.map((type) => ({ labelKey: `precipitation.type.${type}` as const, ...TYPE_STYLES[type] })),
-    RANGE_LEGEND_ITEM,
-  ],
+  legend: TYPES.map((type) => ({ labelKey: `precipitation.type.${type}`, ...TYPE_STYLES[type] })),
   formatValue,
   getHeadline,
   describeRange,
@@ -132,10 +144,5 @@ export const precipitationCurve: Curve = {
       tickCount: isDetail ? 4 : 3,
       formatTick: (value) => formatNumber(value, Number.isInteger(value) ? 0 : 1),
     }),
-  listFacts: (context) =>
-    findWetSpells(context.hours, context.forecast.enabledSourceIds).map((spell) => ({
-      title: context.localizer.translate(`precipitation.type.${spell.type}`),
-      subtitle: capitalize(formatSpell(spell, context)),
-      quantity: formatValue(spell.consensus ?? 0, context.localizer),
-    })),
+  listFacts,
 };

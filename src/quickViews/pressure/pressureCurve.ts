@@ -5,7 +5,7 @@ import type { Localizer } from '../../localization/localizer';
 import type { Curve, CurveContext, Quantity } from '../curves/Curve';
 import { findExtremes } from '../curves/curveContext';
 import { listExtremeFacts } from '../curves/extremeFacts';
-import { LINE_LEGEND_ITEMS } from '../curves/legendItems';
+import { CONSENSUS_LEGEND_ITEM } from '../curves/legendItems';
 
 const TREND_HOUR_COUNT = 3;
 const MIN_TREND_HPA = 0.5;
@@ -53,7 +53,7 @@ function describeRange({ samples, forecast, localizer, now }: CurveContext): str
 export const pressureCurve: Curve = {
   id: 'pressure',
   field: 'pressureHpa',
-  legend: LINE_LEGEND_ITEMS,
+  legend: [CONSENSUS_LEGEND_ITEM],
   formatValue: formatPressure,
   describeRange,
   buildAxis: (values, { formatNumber }, isDetail) =>

@@ -10,13 +10,16 @@ import type { Curve, CurveContext, CurveFact, Quantity } from '../curves/Curve';
 import { findExtremes } from '../curves/curveContext';
 import { formatSpell } from '../curves/curveTexts';
 import { listExtremeFacts } from '../curves/extremeFacts';
-import { AREA_SWATCH_PATH, LINE_LEGEND_ITEMS } from '../curves/legendItems';
+import { AREA_SWATCH_PATH, CONSENSUS_LEGEND_ITEM } from '../curves/legendItems';
 
 export const FOG_LIMIT_M = 1000;
 /** `colors.warning` at 15 % opacity. */
 const FOG_ZONE_COLOR = `${colors.warning}26`;
 /** Gives the first kilometre a fifth of a 50 km axis. */
 const AXIS_EXPONENT = 0.4;
+const AXIS_MAXIMUMS_M = [50_000, 75_000];
+/** A higher value is drawn at the top of the axis. */
+const MAX_AXIS_M = 100_000;
 
 /** Each class by its lowest visibility, ascending. */
 export const VISIBILITY_CLASSES = [
@@ -38,7 +41,7 @@ function formatValue(visibilityM: number, { translate, formatNumber }: Localizer
 }
 
 function buildAxis(values: readonly number[], _localizer: Localizer, isDetail: boolean): ValueAxis {
-  const maximum = values.some((value) => value > 50_000) ? 100_000 : 50_000;
+  const maximum = AXIS_MAXIMUMS_M.find((limitM) => values.every((value) => value <= limitM)) ?? MAX_AXIS_M;
   const tickValues = isDetail ? [0, 200, 1000, 5000, 10_000, 20_000, 50_000] : [1000, 10_000];
   return {
     minimum: 0,
@@ -130,7 +133,7 @@ export const visibilityCurve: Curve = {
   field: 'visibilityM',
   unsupportedSource: { id: 'metno', labelKey: 'visibility.notForecast' },
   legend: [
-    ...LINE_LEGEND_ITEMS,
+    CONSENSUS_LEGEND_ITEM,
     { labelKey: 'visibility.fog', color: FOG_ZONE_COLOR, path: AREA_SWATCH_PATH },
   ],
   formatValue,

@@ -7,7 +7,7 @@ import { colors } from '../../styles/tokens';
 import type { Curve, CurveContext, Quantity } from '../curves/Curve';
 import { findExtremes, splitIntoSlots } from '../curves/curveContext';
 import { listExtremeFacts } from '../curves/extremeFacts';
-import { LINE_LEGEND_ITEMS } from '../curves/legendItems';
+import { CONSENSUS_LEGEND_ITEM } from '../curves/legendItems';
 
 /** Points south, which is where a wind from 0° blows. */
 export const ARROW_PATH = 'M0,5.5L4,-5L0,-2.5L-4,-5z';
@@ -107,7 +107,7 @@ export const windCurve: Curve = {
   id: 'wind',
   field: 'windMs',
   legend: [
-    ...LINE_LEGEND_ITEMS,
+    CONSENSUS_LEGEND_ITEM,
     {
       labelKey: 'wind.gusts',
       color: colors.textSecondary,
