@@ -63,11 +63,7 @@ async function capture(
   );
   async function waitUntilLoaded() {
     await page.waitForTimeout(SETTLE_MS);
-    if (!screenshot.showsLoading)
-      await page
-        .getByLabel(translate('common.loading'), { exact: true })
-        .first()
-        .waitFor({ state: 'hidden' });
+    if (!screenshot.showsLoading) await placeholders.first().waitFor({ state: 'hidden' });
   }
 
   try {
