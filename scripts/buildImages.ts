@@ -58,8 +58,10 @@ function drawSymbol(meteocon: string, particles: Particle[]): string {
       : meteocon === 'clear-day'
         ? 'translate(9.6 9.6) scale(0.85)'
         : '';
+  // In this one a ray of the sun shows under the cloud.
+  const clipPath = meteocon === 'mostly-clear-day' ? 'inset(0 0 11px 0) view-box' : 'none';
   // The viewBox crops Meteocons' wide padding.
-  return `<svg viewBox="14 14 100 100"><g transform="${skyTransform}">${sky.replace('<svg ', '<svg width="128" height="128" ')}</g>${drawParticles(particles)}</svg>`;
+  return `<svg viewBox="14 14 100 100"><g transform="${skyTransform}" style="clip-path: ${clipPath}">${sky.replace('<svg ', '<svg width="128" height="128" ')}</g>${drawParticles(particles)}</svg>`;
 }
 
 /** The three-ring mark. `scale` is its share of the image. */

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import type { ForecastDay } from '../../domain/forecast';
 import type { SourceState } from '../../domain/sourceState';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
@@ -20,6 +21,7 @@ interface DayDetailsProps {
 
 /** An expanded day: each source's numbers and the link to that day in the table. */
 export function DayDetails({ day, sources, onCompare }: DayDetailsProps) {
+  const isNarrow = useIsNarrowLayout();
   const localizer = useLocalizer();
   const { translate, formatDegrees, formatPrecipitation, formatWeekday, formatDate } = localizer;
 
@@ -39,7 +41,7 @@ export function DayDetails({ day, sources, onCompare }: DayDetailsProps) {
       <SourceTiles
         sources={sources}
         getValue={getSourceValue}
-        valueVariant="label"
+        valueVariant={isNarrow ? 'caption' : 'label'}
         backgroundColor={colors.surfaceRaised}
         onPress={onCompare}
       />

@@ -15,15 +15,9 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.inset,
   },
-  narrowTile: {
-    flexBasis: 'auto',
-    minWidth: 64,
-    maxWidth: '37%',
-    flexShrink: 1,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
-  },
-  stackedTile: { flexBasis: 'auto', maxWidth: '100%' },
+  narrowTile: { paddingLeft: 7, paddingTop: 10 },
+  stackedTile: { flexBasis: 'auto' },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  narrowName: { flexDirection: 'column', alignItems: 'flex-start' },
   dimmed: { opacity: 0.7 },
 });

@@ -22,7 +22,7 @@ export interface SourceValue {
 interface SourceTilesProps {
   sources: readonly SourceState[];
   getValue: (source: SourceState) => SourceValue | undefined;
-  valueVariant: 'heading' | 'label';
+  valueVariant: 'heading' | 'label' | 'caption';
   backgroundColor: string;
   onPress: () => void;
 }
@@ -30,8 +30,8 @@ interface SourceTilesProps {
 /** One tile per source, with its value or the reason why it has none. Each opens the comparison table. */
 export function SourceTiles({ sources, getValue, valueVariant, backgroundColor, onPress }: SourceTilesProps) {
   const { translate } = useLocalizer();
-  const isNarrow = useIsNarrowLayout();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout() && !isStacked;
 
   return (
     <View style={[styles.row, isStacked && styles.stack]}>
@@ -54,8 +54,8 @@ export function SourceTiles({ sources, getValue, valueVariant, backgroundColor, 
               { backgroundColor },
             ]}
           >
-            <View style={styles.name}>
-              <SourceMarker sourceId={source.id} size={isNarrow ? 7 : 8} />
+            <View style={[styles.name, isNarrow && styles.narrowName]}>
+              <SourceMarker sourceId={source.id} />
               <AppText
                 variant={isNarrow ? 'micro' : 'footnote'}
                 weight="medium"

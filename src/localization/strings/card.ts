@@ -94,7 +94,7 @@ export const card = defineStrings({
       },
       bothWet: 'Molemmat ennustavat %{type} %{moment}.',
       allWet: 'Kaikki ennustavat %{type} %{moment}.',
-      dry: 'Mikään niistä ei ennusta sadetta seuraavaan %{hourCount} tuntiin.',
+      dry: 'Seuraavat %{hourCount} tuntia näyttävät poutaisilta.',
     },
   },
 });

@@ -4,7 +4,7 @@ import { colors, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: spacing.sm },
-  column: { flex: 1, alignItems: 'center', gap: 3 },
+  column: { flex: 1, alignItems: 'center', gap: 3, paddingHorizontal: 3 },
   consensusMarker: {
     width: 18,
     height: 4,

@@ -25,7 +25,7 @@ export function SourceHeader({ sources }: { sources: readonly SourceState[] }) {
         return (
           <View key={source.id} accessible style={styles.column}>
             <SourceMarker sourceId={source.id} />
-            <AppText variant="micro" weight="bold" numberOfLines={1}>
+            <AppText variant="micro" weight="bold" align="center">
               {translate(`weather.source.${source.id}`)}
             </AppText>
             {note !== undefined && (
