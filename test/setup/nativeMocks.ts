@@ -19,3 +19,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+// The native map renders only on a phone. Each part becomes a host element that keeps its props.
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class Marker extends Component {
+    redraw() {}
+    render() {
+      return createElement('Marker', this.props);
+    }
+  }
+  return {
+    __esModule: true,
+    default: 'MapView',
+    Circle: 'Circle',
+    Overlay: 'Overlay',
+    Polygon: 'Polygon',
+    Marker,
+  };
+});

@@ -1,3 +1,6 @@
 import { defineStrings } from '../defineStrings';
 
-export const map = defineStrings({ en: {}, fi: {} });
+export const map = defineStrings({
+  en: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  fi: { zoomIn: 'Lähennä', zoomOut: 'Loitonna' },
+});

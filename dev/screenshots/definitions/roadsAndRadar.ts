@@ -1,0 +1,73 @@
+import type { Place } from '../../../src/domain/place';
+import { SAMPLE_STATIONS } from '../../fakes/roadWeatherFake';
+import { HELSINKI, MARIEHAMN, TAMPERE, UTSJOKI } from '../../samplePlaces';
+import { defineQuickViewScreenshots, type Screenshot } from '../Screenshot';
+
+type Options = Omit<Screenshot, 'name'>;
+
+const RADAR_PATH = '/place/tampere/view/radar';
+
+function defineRoadScreenshots(variant: string, place: Place, options: Options = {}): Screenshot[] {
+  return [
+    {
+      name: `roads-${variant}-card`,
+      places: [place],
+      prepare: async ({ page }) => {
+        await page.getByTestId('road-weather-section').scrollIntoViewIfNeeded();
+      },
+      ...options,
+    },
+    { name: `roads-${variant}-map`, places: [place], path: `/place/${place.id}/roads`, ...options },
+  ];
+}
+
+function defineSheetScreenshot(variant: string, stationId: number, options: Options = {}): Screenshot {
+  const path = `/place/tampere/roads?stationId=${stationId}`;
+  return { name: `roads-sheet-${variant}`, places: [TAMPERE], path, ...options };
+}
+
+export const screenshots: Screenshot[] = [
+  ...defineRoadScreenshots('autumn', TAMPERE),
+  ...defineRoadScreenshots('winter', HELSINKI, { scenario: 'inSeason' }),
+  ...defineRoadScreenshots('island', MARIEHAMN),
+  ...defineRoadScreenshots('empty', UTSJOKI),
+  ...defineRoadScreenshots('failed', TAMPERE, { scenario: 'failingProviders' }),
+  {
+    name: 'roads-zoomed-map',
+    places: [TAMPERE],
+    path: '/place/tampere/roads',
+    scenario: 'inSeason',
+    prepare: ({ page }, translate) => page.getByLabel(translate('map.zoomIn')).click(),
+  },
+  ...Object.entries(SAMPLE_STATIONS).map(([variant, { id }]) => defineSheetScreenshot(variant, id)),
+  defineSheetScreenshot('winter', SAMPLE_STATIONS.secondWorking.id, { scenario: 'inSeason' }),
+  {
+    name: 'roads-sheet-offline',
+    places: [TAMPERE],
+    path: '/place/tampere/roads',
+    prepare: ({ restart }) =>
+      restart({
+        path: `/place/tampere/roads?stationId=${SAMPLE_STATIONS.working.id}`,
+        scenario: 'offline',
+        time: '2026-09-23T11:50:00Z',
+      }),
+  },
+
+  ...defineQuickViewScreenshots('radar', 'inland'),
+  ...defineQuickViewScreenshots('radar', 'coast', { place: HELSINKI }),
+  ...defineQuickViewScreenshots('radar', 'north', { place: UTSJOKI }),
+  ...defineQuickViewScreenshots('radar', 'failed', { scenario: 'failingProviders' }),
+  {
+    name: 'radar-scrubbed-detail',
+    places: [TAMPERE],
+    path: RADAR_PATH,
+    prepare: ({ page }) => page.getByRole('slider').click(),
+  },
+  {
+    name: 'radar-offline-detail',
+    places: [TAMPERE],
+    path: RADAR_PATH,
+    prepare: ({ restart }) =>
+      restart({ path: RADAR_PATH, scenario: 'offline', time: '2026-09-23T13:00:00Z' }),
+  },
+];

@@ -1,0 +1,77 @@
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import type { Coordinates } from '../../domain/coordinates';
+import { FINLAND_RINGS, NEIGHBOUR_RINGS } from '../../domain/geography/outlines';
+import type { Ring } from '../../domain/polygon';
+import type { MapImage } from '../../domain/radar';
+import { colors } from '../../styles/tokens';
+import { MAP_COLORS, styles } from './SchematicMap.styles';
+import { createLocalProjection, type Viewport } from './viewport';
+
+interface MapLayersProps {
+  center: Coordinates;
+  viewport: Viewport;
+  ringRadiiKm: readonly number[];
+  image?: MapImage;
+}
+
+/** An SVG path in kilometres from `center`, so panning and zooming only change its transform. */
+function buildLandPath(rings: readonly Ring[], center: Coordinates): string {
+  const project = createLocalProjection(center);
+  return rings
+    .filter((ring) => ring.length > 3)
+    .map((ring) => ring.map(([lon, lat]) => project({ lon, lat })))
+    .map((points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`)
+    .join('');
+}
+
+function ImageLayer({ image, viewport }: { image: MapImage; viewport: Viewport }) {
+  const { x: left, y: bottom } = viewport.getPoint(image.bounds.southWest);
+  const { x: right, y: top } = viewport.getPoint(image.bounds.northEast);
+  return (
+    <Image
+      testID="map-image"
+      source={{ uri: image.uri }}
+      contentFit="fill"
+      cachePolicy="none"
+      style={[styles.image, { left, top, width: right - left, height: bottom - top }]}
+    />
+  );
+}
+
+/** Bottom to top: land, the image, then the coastline and the distance rings. */
+export function MapLayers({ center, viewport, ringRadiiKm, image }: MapLayersProps) {
+  const { width, height, placePoint, pointsPerKm } = viewport;
+  const finlandPath = useMemo(() => buildLandPath(FINLAND_RINGS, center), [center]);
+  const neighbourPath = useMemo(() => buildLandPath(NEIGHBOUR_RINGS, center), [center]);
+  const transform = `translate(${placePoint.x} ${placePoint.y}) scale(${pointsPerKm})`;
+  const outerRadiusKm = Math.max(...ringRadiiKm);
+
+  return (
+    <>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <G transform={transform}>
+          <Path d={neighbourPath} fill={MAP_COLORS.neighbour} />
+          <Path d={finlandPath} fill={MAP_COLORS.land} />
+          <Circle r={outerRadiusKm} fill={MAP_COLORS.range} />
+        </G>
+      </Svg>
+      {image && <ImageLayer image={image} viewport={viewport} />}
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <G transform={transform} fill="none" strokeWidth={1 / pointsPerKm} strokeLinejoin="round">
+          <Path d={finlandPath} stroke={MAP_COLORS.coastline} />
+          <Path
+            d={`M${-outerRadiusKm} 0H${outerRadiusKm}M0 ${-outerRadiusKm}V${outerRadiusKm}`}
+            stroke={colors.divider}
+          />
+          {ringRadiiKm.map((radiusKm) => (
+            <Circle key={radiusKm} r={radiusKm} stroke={colors.outline} />
+          ))}
+        </G>
+      </Svg>
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Coordinates } from '../../domain/coordinates';
+import { TOWNS } from '../../domain/geography/towns';
+import { estimateLabelWidth } from '../TimeChart/chartGeometry';
+import type { Point, Size, Viewport } from './viewport';
+
+const LABEL_HEIGHT = 18;
+const LABEL_PADDING = 12;
+/** Nearly the width of a marker's disc. */
+const SYMBOL_SIZE = { width: 26, height: 26 };
+/** The north mark and the zoom buttons. */
+const NORTH_MARK_SIZE = { width: 80, height: 96 };
+const ZOOM_BUTTONS_SIZE = { width: 112, height: 200 };
+/** A label sits on its town or, if that spot is taken, below or above it. */
+const TOWN_LABEL_OFFSETS = [0, 23, -23];
+const MIN_TOWN_SPACING = 48;
+
+/** `x` and `y` are the middle. */
+type Box = Point & Size;
+
+interface MapLabel extends Box {
+  text: string;
+}
+
+function isOverlapping(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
+  );
+}
+
+function isWithin(box: Box, { width, height }: Size): boolean {
+  return (
+    Math.abs(box.x - width / 2) <= (width - box.width) / 2 &&
+    Math.abs(box.y - height / 2) <= (height - box.height) / 2
+  );
+}
+
+function createLabel(text: string, point: Point): MapLabel {
+  return { text, ...point, width: estimateLabelWidth(text) + LABEL_PADDING, height: LABEL_HEIGHT };
+}
+
+/** Places the markers by priority, then the ring labels and the town names, so that none covers another. */
+export function layoutSymbols<Marker extends Coordinates & { priority: number }>(
+  viewport: Viewport,
+  markers: readonly Marker[],
+  rings: readonly { radiusKm: number; text: string }[],
+  hasZoomButtons: boolean,
+) {
+  const { width, height, placePoint, pointsPerKm, getPoint } = viewport;
+  const occupiedBoxes: Box[] = [];
+
+  function claimFirstFree<Candidate extends Box>(candidates: Candidate[]): Candidate | undefined {
+    const box = candidates.find(
+      (candidate) =>
+        isWithin(candidate, viewport) && !occupiedBoxes.some((other) => isOverlapping(candidate, other)),
+    );
+    if (box) occupiedBoxes.push(box);
+    return box;
+  }
+
+  const placedMarkers = [...markers]
+    .sort((left, right) => right.priority - left.priority)
+    .map((marker) => {
+      const point = getPoint(marker);
+      return { marker, point, hasRoom: claimFirstFree([{ ...point, ...SYMBOL_SIZE }]) !== undefined };
+    });
+
+  occupiedBoxes.push({ ...placePoint, ...SYMBOL_SIZE }, { x: width, y: 0, ...NORTH_MARK_SIZE });
+  if (hasZoomButtons) occupiedBoxes.push({ x: width, y: height, ...ZOOM_BUTTONS_SIZE });
+
+  const ringLabels = rings.flatMap(({ radiusKm, text }) => {
+    const candidates = [0.75, 1.25, 0.25, 1.75, 1, 0.5].map((halfTurns) =>
+      createLabel(text, {
+        x: placePoint.x + radiusKm * pointsPerKm * Math.cos(halfTurns * Math.PI),
+        y: placePoint.y + radiusKm * pointsPerKm * Math.sin(halfTurns * Math.PI),
+      }),
+    );
+    return claimFirstFree(candidates) ?? [];
+  });
+
+  const townLabels: MapLabel[] = [];
+  for (const town of TOWNS) {
+    const { x, y } = getPoint(town);
+    if (townLabels.some((other) => Math.hypot(other.x - x, other.y - y) < MIN_TOWN_SPACING)) continue;
+    // An offset label must stand beside something at the town's position, not beside the map's edge.
+    if (!isWithin(createLabel(town.name, { x, y }), viewport)) continue;
+    const label = claimFirstFree(
+      TOWN_LABEL_OFFSETS.map((offset) => createLabel(town.name, { x, y: y + offset })),
+    );
+    if (label) townLabels.push(label);
+  }
+
+  return { placedMarkers, ringLabels, townLabels };
+}
