@@ -7,6 +7,10 @@ type Options = Omit<Screenshot, 'name'>;
 
 const RADAR_PATH = '/place/tampere/view/radar';
 
+/** A row's label ends with the loading text until its measurements arrive. */
+const waitForRows: Screenshot['prepare'] = ({ page }, translate) =>
+  page.getByLabel(translate('common.loading')).first().waitFor({ state: 'hidden' });
+
 function defineRoadScreenshots(variant: string, place: Place, options: Options = {}): Screenshot[] {
   return [
     {
@@ -17,7 +21,13 @@ function defineRoadScreenshots(variant: string, place: Place, options: Options =
       },
       ...options,
     },
-    { name: `roads-${variant}-map`, places: [place], path: `/place/${place.id}/roads`, ...options },
+    {
+      name: `roads-${variant}-map`,
+      places: [place],
+      path: `/place/${place.id}/roads`,
+      prepare: waitForRows,
+      ...options,
+    },
   ];
 }
 

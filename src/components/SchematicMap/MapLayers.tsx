@@ -5,27 +5,20 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { Coordinates } from '../../domain/coordinates';
 import { FINLAND_RINGS, NEIGHBOUR_RINGS } from '../../domain/geography/outlines';
-import type { Ring } from '../../domain/polygon';
 import type { MapImage } from '../../domain/radar';
 import { colors } from '../../styles/tokens';
+import { buildLandPath } from './buildLandPath';
 import { MAP_COLORS, styles } from './SchematicMap.styles';
-import { createLocalProjection, type Viewport } from './viewport';
+import type { Viewport } from './viewport';
+
+/** Each country is simplified separately, which leaves gaps along the borders. */
+const BORDER_OVERLAP_KM = 2;
 
 interface MapLayersProps {
   center: Coordinates;
   viewport: Viewport;
   ringRadiiKm: readonly number[];
   image?: MapImage;
-}
-
-/** An SVG path in kilometres from `center`, so panning and zooming only change its transform. */
-function buildLandPath(rings: readonly Ring[], center: Coordinates): string {
-  const project = createLocalProjection(center);
-  return rings
-    .filter((ring) => ring.length > 3)
-    .map((ring) => ring.map(([lon, lat]) => project({ lon, lat })))
-    .map((points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`)
-    .join('');
 }
 
 function ImageLayer({ image, viewport }: { image: MapImage; viewport: Viewport }) {
@@ -53,8 +46,13 @@ export function MapLayers({ center, viewport, ringRadiiKm, image }: MapLayersPro
   return (
     <>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        <G transform={transform}>
-          <Path d={neighbourPath} fill={MAP_COLORS.neighbour} />
+        <G transform={transform} strokeLinejoin="round">
+          <Path
+            d={neighbourPath}
+            fill={MAP_COLORS.neighbour}
+            stroke={MAP_COLORS.neighbour}
+            strokeWidth={BORDER_OVERLAP_KM}
+          />
           <Path d={finlandPath} fill={MAP_COLORS.land} />
           <Circle r={outerRadiusKm} fill={MAP_COLORS.range} />
         </G>

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../styles/tokens';
 
 export const MAP_COLORS = {
-  sea: '#14285A',
+  sea: '#0F2150',
   land: colors.surfaceRaised,
-  neighbour: '#26245C',
+  neighbour: '#2A2966',
   coastline: 'rgba(183, 172, 255, 0.55)',
   range: 'rgba(143, 128, 255, 0.1)',
   labelBackground: 'rgba(21, 20, 60, 0.78)',

@@ -10,9 +10,7 @@ const SYMBOL_SIZE = { width: 26, height: 26 };
 /** The north mark and the zoom buttons. */
 const NORTH_MARK_SIZE = { width: 80, height: 96 };
 const ZOOM_BUTTONS_SIZE = { width: 112, height: 200 };
-/** A label sits on its town or, if that spot is taken, below or above it. */
-const TOWN_LABEL_OFFSETS = [0, 23, -23];
-const MIN_TOWN_SPACING = 48;
+const MIN_TOWN_SPACING = 60;
 
 /** `x` and `y` are the middle. */
 type Box = Point & Size;
@@ -37,6 +35,19 @@ function isWithin(box: Box, { width, height }: Size): boolean {
 
 function createLabel(text: string, point: Point): MapLabel {
   return { text, ...point, width: estimateLabelWidth(text) + LABEL_PADDING, height: LABEL_HEIGHT };
+}
+
+/** `label` moved next to each side of `box`, the shortest move first. */
+function getAdjacentLabels(label: MapLabel, box: Box): MapLabel[] {
+  const offsetX = (label.width + box.width) / 2 + 1;
+  const offsetY = (label.height + box.height) / 2 + 1;
+  const getMoveLength = ({ x, y }: Point) => Math.hypot(x - label.x, y - label.y);
+  return [
+    { ...label, y: box.y - offsetY },
+    { ...label, y: box.y + offsetY },
+    { ...label, x: box.x - offsetX },
+    { ...label, x: box.x + offsetX },
+  ].sort((left, right) => getMoveLength(left) - getMoveLength(right));
 }
 
 /** Places the markers by priority, then the ring labels and the town names, so that none covers another. */
@@ -65,7 +76,9 @@ export function layoutSymbols<Marker extends Coordinates & { priority: number }>
       return { marker, point, hasRoom: claimFirstFree([{ ...point, ...SYMBOL_SIZE }]) !== undefined };
     });
 
-  occupiedBoxes.push({ ...placePoint, ...SYMBOL_SIZE }, { x: width, y: 0, ...NORTH_MARK_SIZE });
+  occupiedBoxes.push({ ...placePoint, ...SYMBOL_SIZE });
+  const symbolBoxes = [...occupiedBoxes];
+  occupiedBoxes.push({ x: width, y: 0, ...NORTH_MARK_SIZE });
   if (hasZoomButtons) occupiedBoxes.push({ x: width, y: height, ...ZOOM_BUTTONS_SIZE });
 
   const ringLabels = rings.flatMap(({ radiusKm, text }) => {
@@ -80,14 +93,12 @@ export function layoutSymbols<Marker extends Coordinates & { priority: number }>
 
   const townLabels: MapLabel[] = [];
   for (const town of TOWNS) {
-    const { x, y } = getPoint(town);
-    if (townLabels.some((other) => Math.hypot(other.x - x, other.y - y) < MIN_TOWN_SPACING)) continue;
-    // An offset label must stand beside something at the town's position, not beside the map's edge.
-    if (!isWithin(createLabel(town.name, { x, y }), viewport)) continue;
-    const label = claimFirstFree(
-      TOWN_LABEL_OFFSETS.map((offset) => createLabel(town.name, { x, y: y + offset })),
-    );
-    if (label) townLabels.push(label);
+    const label = createLabel(town.name, getPoint(town));
+    if (!isWithin(label, viewport)) continue;
+    if (townLabels.some(({ x, y }) => Math.hypot(x - label.x, y - label.y) < MIN_TOWN_SPACING)) continue;
+    const coveringSymbol = symbolBoxes.find((box) => isOverlapping(label, box));
+    const placedLabel = claimFirstFree(coveringSymbol ? getAdjacentLabels(label, coveringSymbol) : [label]);
+    if (placedLabel) townLabels.push(placedLabel);
   }
 
   return { placedMarkers, ringLabels, townLabels };

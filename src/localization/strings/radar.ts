@@ -4,7 +4,7 @@ export const radar = defineStrings({
   en: {
     title: 'Radar',
     loadFailed: 'The radar image didn’t load.',
-    summary: 'Rain and snow in the area %{age}',
+    summary: 'Scanned %{age}. Colours show rain and snow.',
     age: { minutes: '%{minutes} min ago', hours: '%{hours} h ago', both: '%{hours} h %{minutes} min ago' },
     outdatedHeadline: 'Old image',
     outdated: 'The newest image is from %{time}. It doesn’t show the weather now.',
@@ -25,7 +25,7 @@ export const radar = defineStrings({
   fi: {
     title: 'Sadetutka',
     loadFailed: 'Tutkakuva ei latautunut.',
-    summary: 'Lähialueen sateet %{age}',
+    summary: 'Mitattu %{age}. Sateet näkyvät väreinä.',
     age: {
       minutes: '%{minutes} min sitten',
       hours: '%{hours} h sitten',

@@ -5,6 +5,8 @@ import { colors, radius, spacing } from '../../styles/tokens';
 export const styles = StyleSheet.create({
   map: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.surface },
   legend: {
+    maxWidth: 320,
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
