@@ -10,7 +10,7 @@ const SYMBOL_SIZE = { width: 26, height: 26 };
 /** The north mark and the zoom buttons. */
 const NORTH_MARK_SIZE = { width: 80, height: 96 };
 const ZOOM_BUTTONS_SIZE = { width: 112, height: 200 };
-const MIN_TOWN_SPACING = 60;
+const MIN_TOWN_SPACING = 48;
 
 /** `x` and `y` are the middle. */
 type Box = Point & Size;
