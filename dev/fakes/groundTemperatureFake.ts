@@ -7,8 +7,9 @@ import { simulateProviderRequest } from './simulateRequest';
 import { getClimateTempC, sampleWeather } from './weatherModel';
 
 const HOUR_COUNT = 8 * 24;
-/** A daily mean at which clear nights bring frost and cloudy ones do not. */
-const FROST_SEASON_MEAN_C = 11.5;
+/** In the `inSeason` scenario the daily mean falls from this value, so the nights pass through every risk. */
+const COLD_SPELL_START_C = 15;
+const COOLING_PER_HOUR_C = 0.06;
 
 /** Under a clear sky the ground is colder than the air at night and warmer by day. */
 function sampleGroundTempC(coordinates: Coordinates, time: number): number {
@@ -22,10 +23,10 @@ export function createFakeGroundTemperatureClient(scenario: Scenario): GroundTem
     fetchHours: (coordinates) =>
       simulateProviderRequest(scenario, () => {
         const start = Math.floor(Date.now() / DAY_MS) * DAY_MS;
-        const offsetC =
-          scenario === 'inSeason' ? FROST_SEASON_MEAN_C - getClimateTempC(coordinates, start) : 0;
         return Array.from({ length: HOUR_COUNT }, (_, hourIndex) => {
           const time = start + hourIndex * HOUR_MS;
+          const coldSpellMeanC = COLD_SPELL_START_C - hourIndex * COOLING_PER_HOUR_C;
+          const offsetC = scenario === 'inSeason' ? coldSpellMeanC - getClimateTempC(coordinates, time) : 0;
           return { time, tempC: roundTo(sampleGroundTempC(coordinates, time) + offsetC, 1) };
         });
       }),

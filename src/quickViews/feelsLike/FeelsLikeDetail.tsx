@@ -12,7 +12,7 @@ import {
   computeWindEffectC,
   resolveDewPointC,
 } from '../../domain/feelsLike';
-import type { ConsensusPoint } from '../../domain/forecast';
+import { SOURCE_IDS, type ConsensusPoint } from '../../domain/forecast';
 import { useForecastData } from '../../hooks/useForecastData';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
@@ -101,7 +101,6 @@ export function FeelsLikeDetail({ place, forecast }: QuickViewProps) {
   const localizer = useLocalizer();
   const { translate, formatDegrees, formatSpokenDegrees } = localizer;
   const remoteData = useForecastData(place, forecast);
-  const sourceIds = forecast.enabledSourceIds.filter((id) => forecast.hours.some((hour) => hour.points[id]));
 
   function renderContent() {
     const weather = forecast.hours[0]?.consensus;
@@ -123,7 +122,7 @@ export function FeelsLikeDetail({ place, forecast }: QuickViewProps) {
   }
 
   return (
-    <QuickViewDetail remoteData={remoteData} providerIds={sourceIds}>
+    <QuickViewDetail remoteData={remoteData} providerIds={SOURCE_IDS}>
       {renderContent}
     </QuickViewDetail>
   );

@@ -9,7 +9,6 @@ import { describeFrost, describeNight, formatNight, RISK_COLORS } from './frostT
 import { useGroundTemperatures } from './useGroundTemperatures';
 
 const NIGHT_COUNT = 5;
-const MIN_SCALE_MAXIMUM_C = 4;
 /** The column labels take the rest. */
 const BAR_AREA_HEIGHT = CARD_PICTURE_HEIGHT - 24;
 
@@ -40,13 +39,7 @@ export function FrostCard({ place }: QuickViewProps) {
       headline,
       headlineColor: RISK_COLORS[risk],
       sentence,
-      picture: (
-        <ColumnChart
-          columns={nights.map(buildColumn)}
-          height={BAR_AREA_HEIGHT}
-          minScaleMaximum={MIN_SCALE_MAXIMUM_C}
-        />
-      ),
+      picture: <ColumnChart columns={nights.map(buildColumn)} height={BAR_AREA_HEIGHT} />,
     };
   }
 

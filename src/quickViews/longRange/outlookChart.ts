@@ -9,6 +9,8 @@ import { buildTemperatureAxis } from '../temperatureChart';
 import { WEEK_DAY_COUNT, type Outlook } from './outlook';
 
 const BAND_COLOR = 'rgba(143, 128, 255, 0.45)';
+/** Overlapping labels are dropped from the end, so a narrow chart keeps every second week. */
+const TICK_WEEK_INDEXES = [0, 2, 4, 1, 3];
 
 /** The percentile band and the median. A day without members is a gap in both. */
 export function buildOutlookSpec(
@@ -34,13 +36,13 @@ export function buildOutlookSpec(
   return {
     timeRange: { start: points[0]?.time ?? 0, end: points.at(-1)?.time ?? 0 },
     valueAxis,
-    timeTicks: points
-      .filter((_, dayIndex) => dayIndex % WEEK_DAY_COUNT === 0)
-      .map(({ time }, weekIndex) => ({
-        time,
-        label: weekIndex === 0 ? translate('calendar.now') : formatDate(time),
-        isEmphasized: weekIndex === 0,
-      })),
+    timeTicks: TICK_WEEK_INDEXES.flatMap((weekIndex) => {
+      const time = points[weekIndex * WEEK_DAY_COUNT]?.time;
+      if (time === undefined) return [];
+      return weekIndex === 0
+        ? { time, label: translate('calendar.now'), isEmphasized: true }
+        : { time, label: formatDate(time) };
+    }),
     layers: [
       { kind: 'band', points, color: BAND_COLOR },
       ...freezingLayers,

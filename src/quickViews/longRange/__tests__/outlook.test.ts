@@ -32,7 +32,7 @@ test.each([
   [10, 8, 'Cooling', 'About 10° this week, 8° by 26 Oct'],
   [-5, -3, 'Warming', 'About −5° this week, −3° by 26 Oct'],
   [10, 8.1, 'Little change', 'About 10° this week, 8° by 26 Oct'],
-  [10, 10, 'Little change', 'Around 10° now and by 26 Oct'],
+  [10, 10, 'Little change', 'About 10° this week, and the same by 26 Oct'],
 ])('a median from %d to %d °C reads "%s"', (firstC, lastC, headline, sentence) => {
   expect(describeOutlook(buildTestOutlook(buildDays(firstC, lastC)), localizer)).toMatchObject({
     headline,
