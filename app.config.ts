@@ -14,6 +14,50 @@ if (process.env.APP_VARIANT === 'production' && !process.env.EXPO_PUBLIC_PROVIDE
   );
 }
 
+/** Added by Expo's template or by a library, and not used by the app. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.USE_LOCATION_BUTTON',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const ANDROID_WIDGET = {
+  initialLayout: './src/widgets/layouts/androidWidgets.tsx',
+  minHeight: 150,
+  targetCellHeight: 2,
+};
+
+/** Each `name` matches a createWidget call in its `initialLayout`. */
+const WIDGETS = [
+  {
+    name: 'Weather',
+    displayName: 'Consensus forecast',
+    description: 'The weather at your place, and how well the sources agree.',
+    ios: {
+      initialLayout: './src/widgets/layouts/iosWidget.tsx',
+      supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular'],
+    },
+    android: null,
+  },
+  {
+    name: 'WeatherNow',
+    displayName: 'Weather now',
+    description: 'The temperature, and how well the sources agree.',
+    ios: null,
+    android: { ...ANDROID_WIDGET, minWidth: 120, targetCellWidth: 2 },
+  },
+  {
+    name: 'WeatherHours',
+    displayName: 'Next 6 hours',
+    description: 'The consensus forecast, hour by hour.',
+    ios: null,
+    android: { ...ANDROID_WIDGET, minWidth: 250, targetCellWidth: 4 },
+  },
+];
+
 const config: ExpoConfig = {
   name: isDevelopment ? 'Kolme Dev' : 'Kolme',
   slug: 'kolme',
@@ -24,10 +68,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  locales: { fi: './assets/locales/fi.json' },
   ios: { bundleIdentifier, config: { usesNonExemptEncryption: false } },
   android: {
     package: bundleIdentifier,
     allowBackup: false,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -38,6 +84,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-web-browser',
+    'expo-background-task',
+    // The generated scheme depends on the slug, so both variants would claim it.
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     ['expo-localization', { supportedLocales: ['en', 'fi'] }],
     [
       'expo-splash-screen',
@@ -51,9 +100,20 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
+        locationFullAccuracyPermission: false,
+        isIosReducedAccuracyByDefault: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${bundleIdentifier}.widgets`,
+        groupIdentifier: `group.${bundleIdentifier}`,
+        enableAndroid: true,
+        widgets: WIDGETS,
+      },
+    ],
   ],
 };
 

@@ -1,3 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+import { shareQueryClient } from './refreshWidgets';
+import { useWidgetTimeline } from './useWidgetTimeline';
+
+/** Publishes the timeline whenever it changes while the app runs. */
 export function WidgetSync() {
+  const { widgets } = useServices();
+  const queryClient = useQueryClient();
+  const timeline = useWidgetTimeline();
+
+  useEffect(() => shareQueryClient(queryClient), [queryClient]);
+
+  useEffect(() => {
+    // After a failure the widgets keep their previous timeline until the next change or background run.
+    if (timeline) widgets.publish(timeline).catch(() => undefined);
+  }, [widgets, timeline]);
+
   return null;
 }

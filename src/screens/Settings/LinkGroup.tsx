@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { AppText } from '../../components/AppText/AppText';
 import { Row } from '../../components/Row/Row';
@@ -13,6 +14,7 @@ import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { getEnabledViews } from '../../quickViews/availableViews';
 import { useSettingsStore } from '../../store/settingsStore';
 import { colors } from '../../styles/tokens';
+import { useWidgetPlace } from '../../widgets/useWidgetTimeline';
 import { styles } from './LinkGroup.styles';
 
 interface LinkRowProps {
@@ -47,6 +49,7 @@ function LinkRow({ icon: Icon, title, value, href }: LinkRowProps) {
 export function LinkGroup() {
   const { translate } = useLocalizer();
   const { disabledQuickViews, language } = useSettingsStore();
+  const widgetPlace = useWidgetPlace();
   return (
     <RowGroup>
       <LinkRow
@@ -54,6 +57,12 @@ export function LinkGroup() {
         title={translate('settings.quickViews')}
         value={translate('settings.enabledCount', { value: getEnabledViews(disabledQuickViews).length })}
         href="/settings/quick-views"
+      />
+      <LinkRow
+        icon={Smartphone}
+        title={translate('widgets.title')}
+        value={widgetPlace?.name}
+        href="/settings/widget"
       />
       <LinkRow
         icon={Languages}

@@ -1,1 +1,6 @@
-export type WidgetPublisher = object;
+import type { WidgetTimeline } from '../../widgets/WidgetEntry';
+
+export interface WidgetPublisher {
+  /** Replaces the content of every widget. */
+  publish(timeline: WidgetTimeline): Promise<void>;
+}
