@@ -65,7 +65,11 @@ async function loadForecast(
   try {
     await queryClient.query(options);
     // The persister's own write is not awaited, and the system can end the process when the task returns.
-    await withTimeout(queryPersister.persistQueryByKey(queryKey, queryClient), STORAGE_TIMEOUT_MS, 'Cache write');
+    await withTimeout(
+      queryPersister.persistQueryByKey(queryKey, queryClient),
+      STORAGE_TIMEOUT_MS,
+      'Cache write',
+    );
   } catch {
     // The widget shows what the query holds, marked with its age.
   }

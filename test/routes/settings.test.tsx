@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { TAMPERE } from '../../dev/samplePlaces';
 import { PROVIDER_URLS } from '../../src/domain/providers';
 import { QUICK_VIEWS } from '../../src/quickViews/registry';
+import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
@@ -53,6 +54,47 @@ test('a card whose quick view is switched off shows the next enabled one', async
   await pressControl('button', 'Back');
 
   expect(screen.getByLabelText('Cloudiness. Change quick view')).toBeOnTheScreen();
+});
+
+test('a hidden section leaves the card', async () => {
+  await renderApp({ path: '/settings', places: [TAMPERE] });
+
+  await pressControl('switch', 'Hourly');
+  await pressControl('button', 'Back');
+
+  expect(screen.queryByRole('heading', { name: 'Next 48 hours' })).not.toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: '10 days' })).toBeOnTheScreen();
+});
+
+describe('switching to °F and mph offline, with 5, 9 and 10 °C and 5 m/s cached', () => {
+  beforeEach(async () => {
+    const buildPoints = (tempC: number) => buildHourPoints(3, () => ({ tempC, windMs: 5 }));
+    const forecastSources = buildForecastSources({
+      fmi: buildPoints(5),
+      metno: buildPoints(9),
+      openmeteo: buildPoints(10),
+    });
+    await renderApp({ places: [TAMPERE], services: { forecastSources } });
+    await restartApp({ path: '/settings', scenario: 'offline' });
+    await pressControl('radio', '°F');
+    await pressControl('radio', 'mph');
+    await pressControl('button', 'Back');
+  });
+
+  test('converts the card and keeps its badge', () => {
+    expect(screen.getAllByText('46°')).not.toHaveLength(0);
+    expect(screen.getByText(/^The three are 9(\.0)?° apart/)).toBeOnTheScreen();
+    expect(screen.getByText('Low agreement')).toBeOnTheScreen();
+  });
+
+  test('converts the comparison table and keeps its highlights', async () => {
+    await pressControl('button', 'Compare');
+
+    expect(
+      screen.getAllByLabelText(/FMI: 41\.0 degrees, differs from the consensus, .* 11 miles per hour/),
+    ).toHaveLength(3);
+    expect(screen.getAllByLabelText(/differs from the consensus/)).toHaveLength(3);
+  });
 });
 
 test('choosing Finnish translates the screen at once', async () => {

@@ -1,0 +1,25 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { TAMPERE } from '../../dev/samplePlaces';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+function getSectionHeadings() {
+  return screen
+    .getAllByRole('heading', { name: /^(Next 48 hours|10 days)$/ })
+    .map((heading) => heading.children.join(''));
+}
+
+test('7. Reordering sections: Daily moved above Hourly in Settings is above it on the card', async () => {
+  await renderApp({ places: [TAMPERE] });
+  expect(getSectionHeadings()).toEqual(['Next 48 hours', '10 days']);
+
+  await fireEvent.press(screen.getByLabelText('Settings'));
+  await advanceTime();
+  await fireEvent(screen.getByLabelText('Reorder Daily'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  await fireEvent.press(screen.getByLabelText('Back'));
+  await advanceTime();
+
+  expect(getSectionHeadings()).toEqual(['10 days', 'Next 48 hours']);
+});

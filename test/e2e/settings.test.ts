@@ -1,0 +1,31 @@
+import type { Locator } from 'playwright-core';
+
+import { dragTouch } from '../../dev/browser/dragTouch';
+import { TAMPERE } from '../../dev/samplePlaces';
+import { setUpBrowser } from '../support/setUpBrowser';
+
+const HOLD_MS = 500;
+
+const openApp = setUpBrowser();
+
+async function getCenter(locator: Locator) {
+  // A trial click waits until the element has stopped moving.
+  await locator.click({ trial: true });
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} has no bounding box.`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+test('dragging Daily above Hourly reorders the card', async () => {
+  const { page } = await openApp({ path: '/settings', places: [TAMPERE] });
+  const from = await getCenter(page.getByLabel('Reorder Daily'));
+  const to = await getCenter(page.getByLabel('Reorder Hourly'));
+
+  await dragTouch(page, from, { x: to.x, y: to.y - 10 }, HOLD_MS);
+  await page.waitForFunction(() => localStorage.getItem('kolme.settings')?.includes('"daily","hourly"'));
+  await page.getByRole('button', { name: 'Back' }).tap();
+
+  const headings = page.getByRole('heading', { name: /^(Next 48 hours|10 days)$/ });
+  await headings.nth(1).waitFor();
+  expect(await headings.allTextContents()).toEqual(['10 days', 'Next 48 hours']);
+});

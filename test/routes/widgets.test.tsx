@@ -1,0 +1,242 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { HELSINKI, MALAGA, TAMPERE } from '../../dev/samplePlaces';
+import { serializeStoreState } from '../../dev/serializeStoreState';
+import { SOURCE_IDS } from '../../src/domain/forecast';
+import { SECTION_IDS } from '../../src/domain/settings';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { ProviderError } from '../../src/services/http/ProviderError';
+import { SETTINGS_STORAGE_KEY, useSettingsStore } from '../../src/store/settingsStore';
+import { refreshWidgets } from '../../src/widgets/refreshWidgets';
+import { createWidgetRecorder } from '../support/createWidgetRecorder';
+import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+
+const places = [TAMPERE, MALAGA, HELSINKI];
+/** A card with only its header renders much faster. */
+const hiddenSections = [...SECTION_IDS];
+
+function createServices(fmiTempC = 5, openMeteoTempC = 10) {
+  const buildPoints = (tempC: number) => buildHourPoints(60, () => ({ tempC }));
+  const forecastSources = buildForecastSources({
+    fmi: buildPoints(fmiTempC),
+    metno: buildPoints(9),
+    openmeteo: buildPoints(openMeteoTempC),
+  });
+  return { forecastSources, widgets: createWidgetRecorder() };
+}
+
+async function startApp(options: Parameters<typeof renderApp>[0] = {}) {
+  const services = createServices();
+  await renderApp({ places, services, ...options, settings: { hiddenSections, ...options.settings } });
+  return services;
+}
+
+async function pressControl(role: 'switch' | 'radio', name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+describe('publishing', () => {
+  test('a start publishes once, when every source has answered', async () => {
+    const { widgets } = await startApp();
+
+    expect(widgets.publish).toHaveBeenCalledTimes(1);
+    expect(widgets.getCurrentEntry()).toMatchObject({ title: 'Tampere', currentHour: { temperature: '8°' } });
+  });
+
+  test('an offline start publishes the cached forecast and nothing before it', async () => {
+    await startApp();
+    const widgets = createWidgetRecorder();
+
+    await restartApp({ scenario: 'offline', services: { widgets } }, HOUR_MS);
+
+    expect(widgets.publish.mock.calls[0]?.[0][0]).toMatchObject({
+      hourName: 'Wed 15:00',
+      updateLabel: 'Updated 14:20',
+    });
+  });
+
+  test('a refreshed forecast is published', async () => {
+    await startApp();
+    const { forecastSources, widgets } = createServices();
+
+    await restartApp({ services: { forecastSources, widgets } }, 31 * MINUTE_MS);
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ updateLabel: 'Updated 14:51' });
+  });
+
+  test('a change of unit is published', async () => {
+    const { widgets } = await startApp({ path: '/settings' });
+
+    await pressControl('radio', '°F');
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ currentHour: { temperature: '46°' } });
+  });
+
+  test('a change of sources is published', async () => {
+    const { widgets } = await startApp({ path: '/settings' });
+
+    await pressControl('switch', 'FMI');
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ agreementLabel: 'High agreement' });
+  });
+
+  test('a change of language is published', async () => {
+    const { widgets } = await startApp({ path: '/settings/language' });
+
+    await pressControl('radio', 'Suomi');
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ agreementLabel: 'Suuria eroja' });
+  });
+
+  test('the chosen place is published and previewed in its own time zone', async () => {
+    const { widgets } = await startApp({ path: '/settings/widget' });
+
+    await pressControl('radio', /^Málaga/);
+
+    const spokenLabel = 'Málaga, 13:00, 8 degrees, Partly cloudy, Low agreement. Updated 13:20';
+    expect(widgets.getCurrentEntry()).toMatchObject({ spokenLabel });
+    expect(screen.getByLabelText(spokenLabel)).toBeOnTheScreen();
+  });
+
+  test('without a place the widget invites the user to add one', async () => {
+    const { widgets } = await startApp({ places: [] });
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ message: 'Add a place to see its weather here.' });
+  });
+});
+
+describe('a widget link', () => {
+  function expectOnlyPager(placeName: string) {
+    expect(screen.getByRole('tab', { selected: true })).toHaveTextContent(placeName);
+    expect(router.canGoBack()).toBe(false);
+  }
+
+  test('opens its place from a cold start', async () => {
+    await startApp({ path: '/place/helsinki' });
+
+    expectOnlyPager('Helsinki');
+  });
+
+  test('closes the screens above the pager in a running app', async () => {
+    await startApp({ path: '/settings/about' });
+
+    await act(() => router.navigate('/place/malaga'));
+    await advanceTime();
+
+    expectOnlyPager('Málaga');
+  });
+
+  test.each(['deleted', '%E0%A4%A', '%', '__proto__'])(
+    'with the id %s opens the first card',
+    async (placeId) => {
+      await startApp({ path: '/place/helsinki' });
+
+      await restartApp({ path: `/place/${placeId}` });
+
+      expectOnlyPager('Tampere');
+    },
+  );
+});
+
+describe('the background refresh', () => {
+  /** Leaves the storage as a closed app does, with forecasts that were fetched at 14:20. */
+  async function startAndCloseApp() {
+    await startApp({ settings: { widgetPlaceId: MALAGA.id } });
+    await screen.unmount();
+  }
+
+  async function runRefresh(elapsedMs: number, services = createServices(20, 19)) {
+    jest.setSystemTime(Date.now() + elapsedMs);
+    await act(() => refreshWidgets(services));
+    const requestCounts = SOURCE_IDS.map(
+      (id) => services.forecastSources[id].fetchForecast.mock.calls.length,
+    );
+    return { requestCounts, entry: services.widgets.getCurrentEntry() };
+  }
+
+  test('requests only the widget’s place, and not from MET Norway', async () => {
+    await startAndCloseApp();
+
+    expect((await runRefresh(HOUR_MS)).requestCounts).toEqual([1, 0, 1]);
+  });
+
+  test('combines the new forecasts with MET Norway’s cached one', async () => {
+    await startAndCloseApp();
+
+    const { entry } = await runRefresh(HOUR_MS);
+
+    expect(entry).toMatchObject({
+      title: 'Málaga',
+      currentHour: { temperature: '16°' },
+      updateLabel: 'Updated 14:20',
+    });
+  });
+
+  test('loads the stored settings when the app is closed', async () => {
+    await startAndCloseApp();
+    await AsyncStorage.setItem(SETTINGS_STORAGE_KEY, serializeStoreState({ widgetPlaceId: HELSINKI.id }));
+
+    expect((await runRefresh(HOUR_MS)).entry).toMatchObject({ title: 'Helsinki' });
+  });
+
+  test('reuses forecasts that the app has just fetched', async () => {
+    await startAndCloseApp();
+
+    expect((await runRefresh(10 * MINUTE_MS)).requestCounts).toEqual([0, 0, 0]);
+  });
+
+  test('publishes a new hour without requests within an hour of the last ones', async () => {
+    await startAndCloseApp();
+    await runRefresh(HOUR_MS);
+
+    const { requestCounts, entry } = await runRefresh(50 * MINUTE_MS);
+
+    expect(requestCounts).toEqual([0, 0, 0]);
+    expect(entry).toMatchObject({ hourName: 'Wed 15:00', currentHour: { temperature: '16°' } });
+  });
+
+  test('publishes the cached forecast, marked with its age, when the requests fail', async () => {
+    await startAndCloseApp();
+    const services = createServices();
+    for (const id of SOURCE_IDS) {
+      services.forecastSources[id].fetchForecast.mockRejectedValue(
+        new ProviderError('network', 'No connection.'),
+      );
+    }
+
+    const { entry } = await runRefresh(7 * HOUR_MS, services);
+
+    expect(entry).toMatchObject({ currentHour: { temperature: '8°' }, updateLabel: 'Outdated · 13:20' });
+  });
+
+  test('stores its forecasts where the app reads them', async () => {
+    await startAndCloseApp();
+    await runRefresh(HOUR_MS);
+
+    await renderApp({ path: '/settings/widget', scenario: 'offline' });
+
+    expect(screen.getByText('Málaga 16°')).toBeOnTheScreen();
+  });
+
+  test('updates the cache of a running app', async () => {
+    await startApp({ path: '/settings/widget' });
+
+    await runRefresh(HOUR_MS);
+    await advanceTime();
+
+    expect(screen.getByText('Tampere 16°')).toBeOnTheScreen();
+  });
+
+  test('does not reload the stores of a running app', async () => {
+    await startApp();
+    const liveSettings = useSettingsStore.getState();
+
+    await runRefresh(HOUR_MS);
+
+    expect(useSettingsStore.getState()).toBe(liveSettings);
+  });
+});
