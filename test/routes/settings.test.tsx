@@ -32,7 +32,7 @@ test('the last source stays on, and the screen says why', async () => {
   await pressControl('switch', 'FMI');
 
   expect(getSwitch('FMI')).toBeChecked();
-  expect(screen.getByText('Stays on: the forecast needs at least one source.')).toBeOnTheScreen();
+  expect(screen.getByText('Stays on: at least one source is needed.')).toBeOnTheScreen();
 });
 
 test('the last worldwide quick view stays on although regional ones are on', async () => {

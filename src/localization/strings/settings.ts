@@ -12,7 +12,7 @@ export const settings = defineStrings({
       metno: 'Norwegian Meteorological Institute',
       openmeteo: 'Open weather model service',
     },
-    lastSource: 'Stays on: the forecast needs at least one source.',
+    lastSource: 'Stays on: at least one source is needed.',
     sections: 'Card sections',
     section: { quickView: 'Quick view', hourly: 'Hourly', daily: 'Daily', roadWeather: 'Road weather' },
     reorder: 'Reorder %{section}',
@@ -35,7 +35,7 @@ export const settings = defineStrings({
       metno: 'Norjan ilmatieteen laitos',
       openmeteo: 'Avoin säämallipalvelu',
     },
-    lastSource: 'Pysyy käytössä: ennuste tarvitsee ainakin yhden lähteen.',
+    lastSource: 'Pysyy käytössä: ainakin yksi lähde tarvitaan.',
     sections: 'Kortin osiot',
     section: {
       quickView: 'Pikanäkymä',

@@ -28,7 +28,7 @@ export function ChoiceRow({ title, subtitle, isSelected, onSelect }: ChoiceRowPr
       <Row
         title={title}
         subtitle={subtitle}
-        trailing={<Icon size={22} color={isSelected ? colors.agreement.high : colors.outline} />}
+        trailing={<Icon size={22} color={isSelected ? colors.agreement.high : colors.textSecondary} />}
       />
     </Touchable>
   );

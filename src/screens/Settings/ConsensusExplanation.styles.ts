@@ -7,9 +7,8 @@ export const styles = StyleSheet.create({
   levels: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.inset, backgroundColor: colors.inset },
   level: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
+  limit: { flex: 1, minWidth: '35%' },
 });

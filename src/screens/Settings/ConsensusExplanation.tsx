@@ -32,7 +32,7 @@ export function ConsensusExplanation() {
         {AGREEMENT_LEVELS.map(({ agreement, relation, limitC }) => (
           <View key={agreement} accessible style={styles.level}>
             <AgreementBadge agreement={agreement} label={translate(`weather.shortAgreement.${agreement}`)} />
-            <AppText variant="caption" weight="bold">
+            <AppText variant="caption" weight="bold" align="right" style={styles.limit}>
               {translate(`about.consensus.${relation}`, { limit: formatDegreeDifference(limitC, 1) })}
             </AppText>
           </View>

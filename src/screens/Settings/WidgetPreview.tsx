@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 
@@ -21,12 +22,13 @@ function HourSymbol({ hour, size }: { hour: WidgetHour; size: number }) {
   return <WeatherSymbolImage symbol={hour.symbol} isDaylight={hour.isDaylight} size={size} />;
 }
 
-function StatusLine({ entry: { hourName, updateLabel, isStale }, showsHourName }: ContentProps) {
+function StatusLine({ entry, showsHourName, staleColor }: ContentProps & { staleColor: string }) {
+  const { hourName, updateLabel, isStale } = entry;
   return (
     <AppText
       variant="micro"
       weight={isStale ? 'bold' : 'regular'}
-      color={isStale ? colors.warning : colors.textOnGradient}
+      color={isStale ? staleColor : colors.textOnGradient}
     >
       {showsHourName ? `${hourName}\n${updateLabel}` : updateLabel}
     </AppText>
@@ -47,7 +49,7 @@ function SmallContent(props: ContentProps) {
       <View style={styles.badge}>
         <AgreementBadge agreement={currentHour.agreement} label={shortAgreementLabel} />
       </View>
-      <StatusLine {...props} />
+      <StatusLine {...props} staleColor={colors.warning} />
     </>
   );
 }
@@ -61,7 +63,7 @@ function MediumContent(props: ContentProps) {
           <AppText variant="label" weight="bold">
             {title} {currentHour.temperature}
           </AppText>
-          <StatusLine {...props} />
+          <StatusLine {...props} staleColor={colors.text} />
         </View>
         <AgreementBadge agreement={currentHour.agreement} label={agreementLabel} />
       </View>
@@ -96,6 +98,7 @@ function LockScreenPreview({ entry }: { entry: WidgetEntry }) {
             <AppText variant="heading" maxFontSizeMultiplier={1}>
               {entry.currentHour.temperature}
             </AppText>
+            {entry.isStale && <ClockAlert size={12} color={colors.text} />}
           </>
         )}
       </View>

@@ -16,6 +16,7 @@ import { colors } from '../../styles/tokens';
 import { useWidgetPlace, useWidgetTimeline } from '../../widgets/useWidgetTimeline';
 import { ChoiceRow } from './ChoiceRow';
 import { WidgetPreview } from './WidgetPreview';
+import { styles } from './WidgetScreen.styles';
 
 const GUIDE_STEPS = ['open', 'find', 'choose'] as const;
 
@@ -60,7 +61,7 @@ export function WidgetScreen() {
             <Row
               key={step}
               leading={
-                <AppText variant="heading" color={colors.link}>
+                <AppText variant="heading" color={colors.link} align="center" style={styles.stepNumber}>
                   {stepIndex + 1}
                 </AppText>
               }

@@ -95,12 +95,9 @@ function WeatherLayout({ entry, colors, url }: LayoutProps<SystemSymbol>, enviro
   }
 
   function renderUpdateLabel({ updateLabel, isStale }: ForecastEntry<Hour>) {
-    return renderText(
-      updateLabel,
-      11,
-      isStale ? 'bold' : 'regular',
-      isStale ? colors.warning : colors.secondaryText,
-    );
+    if (!isStale) return renderText(updateLabel, 11, 'regular', colors.secondaryText);
+    // The medium widget's label lies on the light end of the gradient, where amber lacks contrast.
+    return renderText(updateLabel, 11, 'bold', family === 'systemMedium' ? colors.text : colors.warning);
   }
 
   function renderSmall(forecast: ForecastEntry<Hour>) {
