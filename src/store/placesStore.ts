@@ -1,44 +1,90 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import {
+  createPlace,
+  getAddRefusal,
+  type AddRefusal,
+  type Place,
+  type PlaceCandidate,
+} from '../domain/place';
+import { createPersistedStore } from './createPersistedStore';
+import { parsePlacesState, repairSelection, type PlacesState } from './parsePlacesState';
+import { updateSettings, useSettingsStore } from './settingsStore';
 
-import type { Place } from '../domain/place';
+export { getPagerPlaces, type PlacesState } from './parsePlacesState';
 
 export const PLACES_STORAGE_KEY = 'kolme.places';
 
-export interface PlacesState {
-  /** In the user's order. */
-  savedPlaces: Place[];
-  /** null while the current location is off, denied or not yet known. */
-  currentLocation: Place | null;
-  selectedPlaceId: string | null;
+/** How long the user can undo a deletion. */
+export const UNDO_DURATION_MS = 8000;
+
+export const {
+  useStore: usePlacesStore,
+  saveState: savePlaces,
+  isLoaded: arePlacesLoaded,
+} = createPersistedStore(PLACES_STORAGE_KEY, parsePlacesState);
+
+/** Every change goes through this function, so that `selectedPlaceId` always names a place. */
+export function updatePlaces(changes: Partial<PlacesState>): void {
+  usePlacesStore.setState((state) => repairSelection({ ...state, ...changes }));
 }
 
-const DEFAULT_PLACES_STATE: PlacesState = { savedPlaces: [], currentLocation: null, selectedPlaceId: null };
-
-export const usePlacesStore = create<PlacesState>()(
-  persist(() => DEFAULT_PLACES_STATE, {
-    name: PLACES_STORAGE_KEY,
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-    merge: (stored) => ({ ...DEFAULT_PLACES_STATE, ...(stored as PlacesState | undefined) }),
-  }),
-);
-
-/** The places in pager order. */
-export function getPagerPlaces({ currentLocation, savedPlaces }: PlacesState): Place[] {
-  return currentLocation ? [currentLocation, ...savedPlaces] : savedPlaces;
+function updatePlace(placeId: string, changes: Partial<Place>): void {
+  const { savedPlaces, currentLocation } = usePlacesStore.getState();
+  const applyChanges = (place: Place) => (place.id === placeId ? { ...place, ...changes } : place);
+  updatePlaces({
+    savedPlaces: savedPlaces.map(applyChanges),
+    currentLocation: currentLocation && applyChanges(currentLocation),
+  });
 }
 
 export function selectPlace(selectedPlaceId: string): void {
-  usePlacesStore.setState({ selectedPlaceId });
+  updatePlaces({ selectedPlaceId });
 }
 
 export function setPlaceQuickView(placeId: string, quickViewId: Place['quickViewId']): void {
-  const updatePlace = (place: Place) => (place.id === placeId ? { ...place, quickViewId } : place);
-  usePlacesStore.setState(({ savedPlaces, currentLocation }) => ({
-    savedPlaces: savedPlaces.map(updatePlace),
-    currentLocation: currentLocation && updatePlace(currentLocation),
-  }));
+  updatePlace(placeId, { quickViewId });
+}
+
+export function renamePlace(placeId: string, name: string): void {
+  updatePlace(placeId, { name });
+}
+
+/** `placeIds` may be out of date: a place that it lacks moves to the end. */
+export function reorderPlaces(placeIds: readonly string[]): void {
+  const getIndex = ({ id }: Place) => (placeIds.includes(id) ? placeIds.indexOf(id) : placeIds.length);
+  const savedPlaces = [...usePlacesStore.getState().savedPlaces];
+  updatePlaces({ savedPlaces: savedPlaces.sort((left, right) => getIndex(left) - getIndex(right)) });
+}
+
+/** Returns null after inserting `place` at `index`, by default at the end. */
+export function insertPlace(place: Place, index = Infinity): AddRefusal | null {
+  const { savedPlaces } = usePlacesStore.getState();
+  const refusal = getAddRefusal(savedPlaces, place);
+  if (!refusal) {
+    updatePlaces({ savedPlaces: [...savedPlaces.slice(0, index), place, ...savedPlaces.slice(index)] });
+  }
+  return refusal;
+}
+
+/** Returns null after saving and selecting `candidate`. */
+export function addPlace(candidate: PlaceCandidate): AddRefusal | null {
+  const now = Date.now();
+  const id = `${now.toString(36)}-${Math.random().toString(36).slice(2, 8)}`;
+  const refusal = insertPlace(createPlace(id, candidate, now));
+  if (!refusal) selectPlace(id);
+  return refusal;
+}
+
+/** The pager and the widget fall back to the first place. Returns the function that undoes the deletion. */
+export function deletePlace(place: Place): () => void {
+  const { savedPlaces, selectedPlaceId } = usePlacesStore.getState();
+  const index = savedPlaces.findIndex(({ id }) => id === place.id);
+  const isWidgetPlace = useSettingsStore.getState().widgetPlaceId === place.id;
+  updatePlaces({ savedPlaces: savedPlaces.filter(({ id }) => id !== place.id) });
+  if (isWidgetPlace) updateSettings({ widgetPlaceId: null });
+
+  return () => {
+    if (insertPlace(place, index)) return;
+    if (selectedPlaceId === place.id) selectPlace(place.id);
+    if (isWidgetPlace) updateSettings({ widgetPlaceId: place.id });
+  };
 }

@@ -1,3 +1,34 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { STORAGE_FAILURES, useStorageFailureStore } from '../../store/createPersistedStore';
+import { retryStorage } from '../../store/loadStores';
+import { spacing } from '../../styles/tokens';
+import { Banner } from '../Banner/Banner';
+import { styles } from './StorageFailureBanner.styles';
+
+/** The most severe storage failure, below every screen so that it covers nothing. */
 export function StorageFailureBanner() {
-  return null;
+  const { translate } = useLocalizer();
+  const { bottom } = useSafeAreaInsets();
+  const failuresByKey = useStorageFailureStore();
+  const failure = STORAGE_FAILURES.find((kind) => Object.values(failuresByKey).includes(kind));
+  if (!failure) return null;
+
+  function dismissFailure() {
+    const otherFailures = Object.entries(failuresByKey).filter(([, kind]) => kind !== failure);
+    useStorageFailureStore.setState(Object.fromEntries(otherFailures), true);
+  }
+
+  const action =
+    failure === 'readFailed' || failure === 'writeFailed'
+      ? { label: translate('common.retry'), onPress: () => void retryStorage() }
+      : { label: translate('common.close'), onPress: dismissFailure };
+  return (
+    <View style={[styles.container, { paddingBottom: bottom + spacing.sm }]}>
+      <Banner icon={TriangleAlert} message={translate(`storage.${failure}`)} action={action} />
+    </View>
+  );
 }

@@ -1,0 +1,231 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+
+import { HELSINKI, MALAGA, OSLO, TAMPERE } from '../../../dev/samplePlaces';
+import { serializeStoreState } from '../../../dev/serializeStoreState';
+import { overrideStorage, readStoredEntries } from '../../../test/support/storageMock';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { useStorageFailureStore } from '../createPersistedStore';
+import { loadStores, retryStorage } from '../loadStores';
+import { addPlace, deletePlace, PLACES_STORAGE_KEY, reorderPlaces, usePlacesStore } from '../placesStore';
+import { SETTINGS_STORAGE_KEY, updateSettings, useSettingsStore } from '../settingsStore';
+import formatVersion1 from './formatVersion1.json';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const TAMPERE_TEXT = serializeStoreState({ savedPlaces: [TAMPERE] });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+});
+
+async function loadText(text: string, key = PLACES_STORAGE_KEY) {
+  await AsyncStorage.setItem(key, text);
+  const load = loadStores();
+  await jest.advanceTimersByTimeAsync(5000);
+  await load;
+}
+
+const loadPlaces = (state: object) => loadText(serializeStoreState(state));
+const loadSettings = (state: object) => loadText(serializeStoreState(state), SETTINGS_STORAGE_KEY);
+const getNames = () => usePlacesStore.getState().savedPlaces.map(({ name }) => name);
+const getFailure = (key = PLACES_STORAGE_KEY) => useStorageFailureStore.getState()[key];
+const readBackups = async () => (await readStoredEntries('.backup.')).map(([, text]) => text);
+
+async function readStoredPlaces() {
+  await jest.advanceTimersByTimeAsync(0);
+  const [[, text]] = await AsyncStorage.multiGet([PLACES_STORAGE_KEY]);
+  return text;
+}
+
+describe('loading', () => {
+  test('format version 1 loads unchanged', async () => {
+    for (const [key, value] of Object.entries(formatVersion1)) await loadText(JSON.stringify(value), key);
+
+    expect(usePlacesStore.getState()).toEqual(formatVersion1[PLACES_STORAGE_KEY].state);
+    expect(useSettingsStore.getState()).toEqual(formatVersion1[SETTINGS_STORAGE_KEY].state);
+    expect(await readBackups()).toEqual([]);
+  });
+
+  test('omitted settings load as defaults, without a failure', async () => {
+    await loadSettings({ language: 'fi' });
+
+    expect(useSettingsStore.getState()).toEqual({ ...DEFAULT_SETTINGS, language: 'fi' });
+    expect(getFailure(SETTINGS_STORAGE_KEY)).toBeNull();
+  });
+
+  test('invalid settings fall back one by one', async () => {
+    await loadSettings({
+      units: { temperature: 'kelvin', wind: 'mph' },
+      sectionOrder: ['daily', 'daily', 7],
+      consensusSources: [],
+      language: null,
+    });
+
+    expect(useSettingsStore.getState()).toEqual({
+      ...DEFAULT_SETTINGS,
+      units: { temperature: 'celsius', wind: 'mph' },
+      sectionOrder: ['daily', 'quickView', 'hourly', 'roadWeather'],
+    });
+  });
+
+  test.each([
+    ['a latitude out of range', { ...OSLO, lat: 91 }],
+    ['a latitude as text', { ...OSLO, lat: '59.9' }],
+    ['an unknown time zone', { ...OSLO, timeZone: 'Mars/Olympus' }],
+    ['an id that is not URL-safe', { ...OSLO, id: 'a/b' }],
+    ['a repeated id', { ...OSLO, id: TAMPERE.id }],
+    ['no fields', null],
+  ])('a place with %s is backed up and the others are kept', async (_, invalidPlace) => {
+    const text = serializeStoreState({ savedPlaces: [TAMPERE, invalidPlace, MALAGA] });
+    await loadText(text);
+
+    expect(getNames()).toEqual(['Tampere', 'Málaga']);
+    expect(await readBackups()).toEqual([text]);
+  });
+
+  test('a place with an unknown quick view is kept with the default one', async () => {
+    await loadPlaces({ savedPlaces: [{ ...TAMPERE, quickViewId: 'tides' }] });
+
+    expect(usePlacesStore.getState().savedPlaces).toEqual([TAMPERE]);
+  });
+
+  test.each([TAMPERE_TEXT.slice(0, 80), 'null', '[]', '{"state":7,"version":1}'])(
+    'the corrupt value %s is backed up and reported',
+    async (text) => {
+      await loadText(text);
+
+      expect(await readBackups()).toEqual([text]);
+      expect(getFailure()).toBe('damaged');
+    },
+  );
+
+  test('a second corruption keeps the first backup', async () => {
+    await loadText('first');
+    await loadText('second');
+
+    expect(await readBackups()).toEqual(['first', 'second']);
+  });
+
+  test('any JSON in any field loads without a read failure', async () => {
+    const fieldNames = [...Object.keys(usePlacesStore.getState()), ...Object.keys(DEFAULT_SETTINGS)];
+    const stateArbitrary = fc.dictionary(fc.constantFrom(...fieldNames), fc.jsonValue());
+    const property = fc.asyncProperty(stateArbitrary, async (state) => {
+      await loadPlaces(state);
+      await loadSettings(state);
+      expect(Object.values(useStorageFailureStore.getState())).not.toContain('readFailed');
+    });
+    await fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  test('a selection that names no place moves to the first', async () => {
+    await loadPlaces({ savedPlaces: [TAMPERE, OSLO], selectedPlaceId: 'gone' });
+
+    expect(usePlacesStore.getState().selectedPlaceId).toBe(TAMPERE.id);
+  });
+});
+
+describe('the stored value is not overwritten', () => {
+  test.each([
+    ['a failed read', undefined],
+    ['a read that never answers', () => new Promise<never>(() => undefined)],
+  ])('after %s', async (_, implementation) => {
+    overrideStorage('getItem', PLACES_STORAGE_KEY, implementation);
+    await loadText(TAMPERE_TEXT);
+
+    addPlace(OSLO);
+
+    expect(await readStoredPlaces()).toBe(TAMPERE_TEXT);
+    expect(getFailure()).toBe('readFailed');
+  });
+
+  test('while it is loading', async () => {
+    await loadText(TAMPERE_TEXT);
+    const load = loadStores();
+
+    addPlace(OSLO);
+    await load;
+
+    expect(await readStoredPlaces()).toBe(TAMPERE_TEXT);
+  });
+
+  test('when its backup fails', async () => {
+    overrideStorage('setItem', `${PLACES_STORAGE_KEY}.backup`);
+    await loadText('corrupt');
+
+    addPlace(OSLO);
+
+    expect(await readStoredPlaces()).toBe('corrupt');
+  });
+
+  test('when it is of a newer version', async () => {
+    const text = JSON.stringify({ state: { savedPlaces: [TAMPERE], folders: [] }, version: 2 });
+    await loadText(text);
+
+    addPlace(OSLO);
+
+    expect(await readStoredPlaces()).toBe(text);
+    expect(getFailure()).toBe('newerVersion');
+  });
+});
+
+describe('retrying', () => {
+  test('a repeated read keeps the places that were added meanwhile', async () => {
+    const restoreReads = overrideStorage('getItem', PLACES_STORAGE_KEY);
+    await loadText(TAMPERE_TEXT);
+    addPlace(OSLO);
+    await retryStorage();
+    restoreReads();
+
+    await retryStorage();
+    await loadStores();
+
+    expect(getNames()).toEqual(['Tampere', 'Oslo']);
+  });
+
+  test('a failed write is repeated automatically', async () => {
+    await loadText(TAMPERE_TEXT);
+    const restoreWrites = overrideStorage('setItem', PLACES_STORAGE_KEY);
+    addPlace(OSLO);
+    await jest.advanceTimersByTimeAsync(20_000);
+    restoreWrites();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await readStoredPlaces()).toContain('Oslo');
+    expect(getFailure()).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  beforeEach(async () => {
+    await loadPlaces({ savedPlaces: [TAMPERE, MALAGA, OSLO], selectedPlaceId: MALAGA.id });
+    updateSettings({ widgetPlaceId: MALAGA.id });
+  });
+
+  test('deleting a place repairs the references to it', () => {
+    deletePlace(MALAGA);
+
+    expect(usePlacesStore.getState().selectedPlaceId).toBe(TAMPERE.id);
+    expect(useSettingsStore.getState().widgetPlaceId).toBeNull();
+  });
+
+  test('undoing a deletion restores the index and the references', () => {
+    const undoDeletion = deletePlace(MALAGA);
+
+    undoDeletion();
+
+    expect(getNames()).toEqual(['Tampere', 'Málaga', 'Oslo']);
+    expect(usePlacesStore.getState().selectedPlaceId).toBe(MALAGA.id);
+    expect(useSettingsStore.getState().widgetPlaceId).toBe(MALAGA.id);
+  });
+
+  test('an outdated order neither drops nor revives a place', () => {
+    reorderPlaces([OSLO.id, HELSINKI.id, TAMPERE.id]);
+
+    expect(getNames()).toEqual(['Oslo', 'Tampere', 'Málaga']);
+  });
+});
