@@ -1,0 +1,93 @@
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useState } from 'react';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText/AppText';
+import { LocationHint } from '../../components/LocationHint/LocationHint';
+import { SortableList } from '../../components/SortableList/SortableList';
+import type { Place } from '../../domain/place';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { deletePlace, reorderPlaces, usePlacesStore } from '../../store/placesStore';
+import { colors, spacing } from '../../styles/tokens';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { describePlace } from './describePlace';
+import { ListMessage } from './ListMessage';
+import { styles } from './PlaceList.styles';
+import { RenameDialog } from './RenameDialog';
+import { SavedPlaceRow } from './SavedPlaceRow';
+import { UndoBar, type Deletion } from './UndoBar';
+
+export function PlaceList({ isEditing }: { isEditing: boolean }) {
+  const localizer = useLocalizer();
+  const { translate } = localizer;
+  const { bottom } = useSafeAreaInsets();
+  const scrollViewRef = useAnimatedRef<ScrollView>();
+  const savedPlaces = usePlacesStore((state) => state.savedPlaces);
+  const [renamedPlace, setRenamedPlace] = useState<Place | null>(null);
+  const [deletion, setDeletion] = useState<Deletion | null>(null);
+
+  function deleteWithUndo(place: Place) {
+    const message = translate('places.deleted', { name: place.name });
+    setDeletion({ message, undo: deletePlace(place) });
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  return (
+    <>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+      >
+        <CurrentLocationRow />
+        <LocationHint />
+        {savedPlaces.length === 0 ? (
+          <ListMessage
+            icon={MapPinPlus}
+            title={translate('places.noPlacesTitle')}
+            message={translate('places.noPlaces')}
+          />
+        ) : (
+          <>
+            <AppText
+              role="heading"
+              variant="caption"
+              weight="bold"
+              color={colors.textSecondary}
+              style={styles.caption}
+            >
+              {translate('places.saved')}
+            </AppText>
+            <SortableList
+              items={savedPlaces}
+              getKey={({ id }) => id}
+              getHandleLabel={({ name }) => translate('places.reorder', { name })}
+              renderItem={(place, handle) => (
+                <SavedPlaceRow
+                  place={place}
+                  description={describePlace(place, savedPlaces, localizer)}
+                  handle={handle}
+                  isEditing={isEditing}
+                  onRename={() => setRenamedPlace(place)}
+                  onDelete={() => deleteWithUndo(place)}
+                />
+              )}
+              onReorder={(places) => reorderPlaces(places.map(({ id }) => id))}
+              rowGap={spacing.sm}
+              scrollViewRef={scrollViewRef}
+            />
+            <AppText variant="footnote" color={colors.textSecondary} align="center" style={styles.caption}>
+              {translate('places.gestureHint')}
+            </AppText>
+          </>
+        )}
+      </Animated.ScrollView>
+      {deletion && <UndoBar deletion={deletion} onClose={() => setDeletion(null)} />}
+      {renamedPlace && <RenameDialog place={renamedPlace} onClose={() => setRenamedPlace(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Locator, Page } from 'playwright-core';
+
+import { dragTouch } from '../../dev/browser/dragTouch';
+import { HELSINKI, MALAGA, TAMPERE } from '../../dev/samplePlaces';
+import { setUpBrowser } from '../support/setUpBrowser';
+
+const HOLD_MS = 400;
+
+const openApp = setUpBrowser();
+
+/** Waits until `locator` has stopped moving. */
+async function getCenter(locator: Locator) {
+  await locator.click({ trial: true });
+  const box = await locator.boundingBox();
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+async function openManager() {
+  const app = await openApp({ path: '/places', places: [TAMPERE, MALAGA, HELSINKI] });
+  await app.page.getByRole('button', { name: /^Helsinki, Uusimaa.+agreement$/ }).waitFor();
+  return app;
+}
+
+async function swipeMalagaLeft(page: Page) {
+  const { y } = await getCenter(page.getByRole('button', { name: /^Málaga, Andalusia/ }));
+  await dragTouch(page, { x: 340, y }, { x: 100, y });
+}
+
+async function readPillsAfterBack(page: Page) {
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('tab').first().waitFor();
+  return page.getByRole('tab').allTextContents();
+}
+
+test('dragging a handle reorders the pager', async () => {
+  const { page, problems } = await openManager();
+  const from = await getCenter(page.getByLabel('Reorder Tampere'));
+  const to = await getCenter(page.getByLabel('Reorder Helsinki'));
+
+  await dragTouch(page, from, { ...to, y: to.y + 20 }, HOLD_MS);
+  await page.waitForFunction(() => localStorage['kolme.places'].includes('"selectedPlaceId"'));
+
+  expect(await readPillsAfterBack(page)).toEqual(['Málaga', 'Helsinki', 'Tampere']);
+  expect(problems).toEqual([]);
+});
+
+test('swiping a row reveals Delete, which removes the place from the pager', async () => {
+  const { page, problems } = await openManager();
+
+  await swipeMalagaLeft(page);
+  await page.getByRole('button', { name: 'Delete Málaga' }).tap();
+  await page.getByText('Málaga deleted').waitFor();
+
+  expect(await readPillsAfterBack(page)).toEqual(['Tampere', 'Helsinki']);
+  expect(problems).toEqual([]);
+});
+
+test('Undo returns a swiped place to its index', async () => {
+  const { page } = await openManager();
+  await swipeMalagaLeft(page);
+  await page.getByRole('button', { name: 'Delete Málaga' }).tap();
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+
+  expect(await readPillsAfterBack(page)).toEqual(['Tampere', 'Málaga', 'Helsinki']);
+});
