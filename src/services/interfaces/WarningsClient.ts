@@ -1,1 +1,7 @@
-export type WarningsClient = object;
+import type { Coordinates } from '../../domain/coordinates';
+import type { WarningReport } from '../../domain/warnings';
+
+export interface WarningsClient {
+  /** The published warnings whose area covers `coordinates`. */
+  fetchWarnings(coordinates: Coordinates): Promise<WarningReport>;
+}
