@@ -21,7 +21,7 @@ export const waterTemperature = defineStrings({
       lake: 'Measured near the shore at a depth of 20 cm, each morning of the open-water season.',
       sea: 'Measured at coastal stations and buoys. A shallow beach can be warmer.',
     },
-    historyTitle: 'Past week: %{name}',
+    historyTitle: 'Past week',
   },
   fi: {
     title: 'Veden lämpötila',
@@ -43,6 +43,6 @@ export const waterTemperature = defineStrings({
       lake: 'Mitataan avovesikaudella joka aamu rannan läheltä 20 cm:n syvyydestä.',
       sea: 'Mitataan rannikkoasemilla ja poijuilla. Matalalla rannalla vesi voi olla lämpimämpää.',
     },
-    historyTitle: 'Kulunut viikko: %{name}',
+    historyTitle: 'Kulunut viikko',
   },
 });

@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Radiation from 'lucide-react-native/icons/radiation';
 
 import { Button } from '../../components/Button/Button';
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { openWebPage } from '../../components/ProviderCredit/openWebPage';
 import type { Place } from '../../domain/place';
 import { PROVIDER_URLS } from '../../domain/providers';
@@ -10,7 +11,6 @@ import { MINUTE_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { useRemoteData } from '../../hooks/useRemoteData';
-import { capitalize } from '../../localization/timeFormatters';
 import { getPlaceQueryKey } from '../../services/query/queryKeys';
 import { useServices } from '../../services/ServicesContext';
 import { DetailHero } from '../frame/DetailHero';
@@ -19,17 +19,20 @@ import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickView, QuickViewProps } from '../QuickView';
 import { EmptyDetail } from '../stations/EmptyDetail';
-import { MeasurementChart } from '../stations/MeasurementChart';
+import { EmptySection } from '../stations/EmptySection';
+import { HistorySection } from '../stations/HistorySection';
 import { SourcedPicture } from '../stations/SourcedPicture';
 import { MIN_CHART_POINT_COUNT } from '../stations/stationCharts';
 import { StationList } from '../stations/StationList';
-import { formatSource, formatSpokenSource } from '../stations/stationText';
+import { formatHeroCaption, formatSource, formatSpokenSource } from '../stations/stationText';
 import { RadiationScale } from './RadiationScale';
 import {
   buildRadiationChart,
   createRadiationQuantity,
   DOSE_RATE_DECIMAL_COUNT,
   DOSE_RATE_UNIT,
+  getScalePosition,
+  RADIATION_LEVELS,
   summarizeRadiation,
 } from './radiationSummary';
 
@@ -81,31 +84,41 @@ function RadiationDetail({ place }: QuickViewProps) {
   function renderContent(allReadings: StationReading[]) {
     const summary = summarizeRadiation(allReadings, isStale, place, localizer, now);
     if ('emptyMessage' in summary) return <EmptyDetail message={summary.emptyMessage} />;
-    const { history = [] } = summary.nearest;
+    const { name, value, history = [] } = summary.nearest;
     return (
       <>
         <DetailHero
-          caption={formatSource(summary.nearest, localizer, now)}
-          value={localizer.formatNumber(summary.nearest.value, DOSE_RATE_DECIMAL_COUNT)}
+          caption={formatHeroCaption(summary.nearest, localizer, now)}
+          value={localizer.formatNumber(value, DOSE_RATE_DECIMAL_COUNT)}
           unit={DOSE_RATE_UNIT}
           spokenValue={summary.spokenHeadline}
           description={summary.sentence}
+          picture={
+            <LevelGauge
+              fraction={getScalePosition(value) / RADIATION_LEVELS.length}
+              color={quantity.getColor(value)}
+              icon={Radiation}
+            />
+          }
         />
         <DetailSection>
           <RadiationScale summary={summary} />
         </DetailSection>
         {history.length >= MIN_CHART_POINT_COUNT ? (
-          <MeasurementChart
+          <HistorySection
             title={translate('radiation.historyTitle')}
             note={translate('radiation.historyNote')}
-            points={history}
+            stationName={name}
+            history={history}
             spec={buildRadiationChart(history, localizer)}
             quantity={quantity}
-            initialIndex={-1}
-            describePoint={({ time }) => capitalize(localizer.formatMoment(time, now))}
+            formatTime={(time) => localizer.formatMoment(time, now)}
           />
         ) : (
-          <DetailSection title={translate('radiation.historyTitle')} note={translate('stations.noHistory')} />
+          <EmptySection
+            title={translate('radiation.historyTitle')}
+            message={translate('stations.noHistory')}
+          />
         )}
         <DetailSection title={translate('stations.nearby')} note={translate('radiation.note')}>
           <StationList readings={summary.readings} quantity={quantity} />

@@ -7,7 +7,6 @@ import { HOUR_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { useRemoteData } from '../../hooks/useRemoteData';
-import { capitalize } from '../../localization/timeFormatters';
 import { getPlaceQueryKey } from '../../services/query/queryKeys';
 import { useServices } from '../../services/ServicesContext';
 import { DetailHero } from '../frame/DetailHero';
@@ -16,11 +15,12 @@ import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickView, QuickViewProps } from '../QuickView';
 import { EmptyDetail } from '../stations/EmptyDetail';
-import { MeasurementChart } from '../stations/MeasurementChart';
+import { EmptySection } from '../stations/EmptySection';
+import { HistorySection } from '../stations/HistorySection';
 import { SOURCED_CHART_HEIGHT, SourcedPicture } from '../stations/SourcedPicture';
 import { describeChart } from '../stations/stationCharts';
 import { CARD_STATION_COUNT, StationList } from '../stations/StationList';
-import { formatSource, formatSpokenSource } from '../stations/stationText';
+import { formatHeroCaption, formatSource, formatSpokenSource } from '../stations/stationText';
 import { SnowStake } from './SnowStake';
 import { buildSnowChart, createSnowQuantity, summarizeSnow } from './snowSummary';
 
@@ -82,26 +82,26 @@ function SnowDepthDetail({ place }: QuickViewProps) {
     return (
       <>
         <DetailHero
-          caption={formatSource(nearest, localizer, now)}
+          caption={formatHeroCaption(nearest, localizer, now)}
           value={summary.headline}
           spokenValue={summary.spokenHeadline}
           description={summary.sentence}
           picture={<SnowStake depthCm={nearest.value} />}
         />
         {snowHistory ? (
-          <MeasurementChart
+          <HistorySection
             title={translate('snowDepth.historyTitle')}
             note={translate('snowDepth.historyNote')}
-            points={snowHistory}
+            stationName={nearest.name}
+            history={snowHistory}
             spec={buildSnowChart(snowHistory, 4, localizer)}
             quantity={quantity}
-            initialIndex={-1}
-            describePoint={({ time }) => capitalize(localizer.formatLongDate(time))}
+            formatTime={localizer.formatLongDate}
           />
         ) : (
-          <DetailSection
+          <EmptySection
             title={translate('snowDepth.historyTitle')}
-            note={translate(nearest.history ? 'snowDepth.bareMonth' : 'stations.noHistory')}
+            message={translate(nearest.history ? 'snowDepth.bareMonth' : 'stations.noHistory')}
           />
         )}
         <DetailSection title={translate('stations.nearby')} note={translate('snowDepth.note')}>

@@ -20,6 +20,7 @@ import {
 
 const MAX_AGE_MS = 12 * HOUR_MS;
 const WEEK_DAY_COUNT = 7;
+const TICK_STEP_DAY_COUNT = 10;
 /** The sensors are accurate to about 2 cm. */
 const MIN_CHANGE_CM = 2;
 /** The share of the axis that the marker of a day without snow covers. */
@@ -108,7 +109,7 @@ export function buildSnowChart(
   return {
     timeRange: { start: start - DAY_MS / 2, end: end + DAY_MS / 2 },
     valueAxis,
-    timeTicks: buildDateTicks(days, WEEK_DAY_COUNT, localizer),
+    timeTicks: buildDateTicks(days, TICK_STEP_DAY_COUNT, localizer),
     layers: [{ kind: 'bars', bars, durationMs: DAY_MS }],
   };
 }

@@ -26,7 +26,11 @@ export interface EmptySummary {
 }
 
 /** "23 km · 13:30" */
-export function formatDistanceAndTime(reading: NearbyReading, localizer: Localizer, now: number): string {
+export function formatDistanceAndTime(
+  reading: Pick<NearbyReading, 'distanceKm' | 'time' | 'isDaily'>,
+  localizer: Localizer,
+  now: number,
+): string {
   const time = reading.isDaily
     ? localizer.formatDate(reading.time)
     : localizer.formatDayTime(reading.time, now);
@@ -36,6 +40,11 @@ export function formatDistanceAndTime(reading: NearbyReading, localizer: Localiz
 /** "Tampere Härmälä · 4 km · 13:30" */
 export function formatSource(reading: NearbyReading, localizer: Localizer, now: number): string {
   return `${reading.name} · ${formatDistanceAndTime(reading, localizer, now)}`;
+}
+
+/** The source on two lines, because a hero's picture leaves no room for one. */
+export function formatHeroCaption(reading: NearbyReading, localizer: Localizer, now: number): string {
+  return `${reading.name}\n${formatDistanceAndTime(reading, localizer, now)}`;
 }
 
 export function formatSpokenSource(reading: NearbyReading, localizer: Localizer, now: number): string {

@@ -18,8 +18,9 @@ export const styles = StyleSheet.create({
   },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 6 },
   titleText: { flex: 1 },
-  track: { height: BAR_HEIGHT, marginTop: spacing.xxs },
-  bar: { position: 'absolute', minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radius.full },
+  track: { height: BAR_HEIGHT, marginTop: spacing.xxs, backgroundColor: colors.divider },
+  thickTrack: { height: 2 * BAR_HEIGHT, marginTop: spacing.xs },
+  bar: { position: 'absolute', minWidth: BAR_HEIGHT, height: '100%', borderRadius: radius.full },
   nowMarker: {
     position: 'absolute',
     top: -2,

@@ -11,6 +11,8 @@ import { getWarningAppearance } from './warningAppearance';
 import { buildTimeline, formatSpokenPeriod, formatWarningTitle } from './warningSummary';
 import { styles } from './WarningTimeline.styles';
 
+const MAX_THICK_LANE_COUNT = 2;
+
 /** Five day columns with one lane of bars for each type and level of warning. */
 export function WarningTimeline({ warnings }: { warnings: readonly WeatherWarning[] }) {
   const localizer = useLocalizer();
@@ -39,7 +41,7 @@ export function WarningTimeline({ warnings }: { warnings: readonly WeatherWarnin
                   {title}
                 </AppText>
               </View>
-              <View style={styles.track}>
+              <View style={[styles.track, lanes.length <= MAX_THICK_LANE_COUNT && styles.thickTrack]}>
                 {lane.map(({ id, start, end }) => {
                   const left = getPercentage(start);
                   const width = getPercentage(end) - left;

@@ -15,13 +15,9 @@ import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { WeatherWarning } from '../../domain/warnings';
-import { colors } from '../../styles/tokens';
 
-export const WARNING_COLORS = {
-  yellow: colors.level.moderate,
-  orange: colors.level.elevated,
-  red: colors.level.poor,
-};
+/** These colors are the names of FMI's levels, so they are purer than those of the app's risk scale. */
+export const WARNING_COLORS = { yellow: '#FFE15A', orange: '#FFA348', red: '#FF7373' };
 
 const EVENT_ICONS = new Map<string, LucideIcon>([
   ['wind', Wind],

@@ -27,10 +27,10 @@ export function resolveWarningData(
   if (remoteData.status !== 'ready') return remoteData;
   const { data, fetchedAt, isStale, retry } = remoteData;
   const warnings = selectActiveWarnings(data.warnings, now);
-  const isOld = now - fetchedAt > MAX_CONFIRMED_AGE_MS;
-  if (warnings.length > 0 || (data.isComplete && !isStale && !isOld))
-    return { ...remoteData, data: { ...data, warnings } };
-  return isFetching ? { status: 'loading' } : { status: 'failed', retry };
+  const hasFailed = isStale || !data.isComplete;
+  const isConfirmed = !hasFailed && now - fetchedAt <= MAX_CONFIRMED_AGE_MS;
+  if (warnings.length > 0 || isConfirmed) return { ...remoteData, data: { ...data, warnings } };
+  return hasFailed && !isFetching ? { status: 'failed', retry } : { status: 'loading' };
 }
 
 /** `warnings` comes from selectActiveWarnings. The headline counts those in force, or the upcoming ones. */

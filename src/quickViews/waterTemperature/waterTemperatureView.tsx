@@ -1,11 +1,11 @@
 import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { HOUR_MS } from '../../domain/time';
 import { convertTemperature } from '../../domain/units';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { useRemoteData } from '../../hooks/useRemoteData';
-import { capitalize } from '../../localization/timeFormatters';
 import { getSharedQueryKey } from '../../services/query/queryKeys';
 import { useServices } from '../../services/ServicesContext';
 import { DetailHero } from '../frame/DetailHero';
@@ -15,11 +15,12 @@ import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickView, QuickViewProps } from '../QuickView';
 import { combineRemoteData } from '../stations/combineRemoteData';
 import { EmptyDetail } from '../stations/EmptyDetail';
-import { MeasurementChart } from '../stations/MeasurementChart';
+import { EmptySection } from '../stations/EmptySection';
+import { HistorySection } from '../stations/HistorySection';
 import { RetryBanner } from '../stations/RetryBanner';
 import { MIN_CHART_POINT_COUNT } from '../stations/stationCharts';
 import { CARD_STATION_COUNT, StationList } from '../stations/StationList';
-import { formatSource } from '../stations/stationText';
+import { formatHeroCaption } from '../stations/stationText';
 import { buildLakeChart, createWaterQuantity, summarizeWater, type WaterData } from './waterSummary';
 
 const PROVIDER_IDS = ['syke', 'fmi'] as const;
@@ -74,31 +75,36 @@ function WaterTemperatureDetail({ place }: QuickViewProps) {
     return (
       <>
         <DetailHero
-          caption={formatSource(summary.nearest, localizer, now)}
+          caption={formatHeroCaption(summary.nearest, localizer, now)}
           value={summary.headline}
           spokenValue={summary.spokenHeadline}
           description={summary.sentence}
+          picture={
+            <LevelGauge
+              fraction={summary.nearest.value / quantity.minBarMaximum}
+              color={quantity.getColor(summary.nearest.value)}
+              icon={WavesLadder}
+            />
+          }
         />
         {summary.groups.map(({ kind, readings, hasFailed, emptyReason }) => {
           const title = translate(`waterTemperature.heading.${kind}`);
-          const note = translate(`waterTemperature.note.${kind}`);
           if (hasFailed) return <RetryBanner key={kind} message={emptyReason} remoteData={remoteData} />;
-          if (readings.length === 0)
-            return <DetailSection key={kind} title={title} note={`${emptyReason} ${note}`} />;
+          if (readings.length === 0) return <EmptySection key={kind} title={title} message={emptyReason} />;
           return (
-            <DetailSection key={kind} title={title} note={note}>
+            <DetailSection key={kind} title={title} note={translate(`waterTemperature.note.${kind}`)}>
               <StationList readings={readings} quantity={quantity} />
             </DetailSection>
           );
         })}
         {lake?.history && (
-          <MeasurementChart
-            title={translate('waterTemperature.historyTitle', { name: lake.name })}
-            points={lake.history}
+          <HistorySection
+            title={translate('waterTemperature.historyTitle')}
+            stationName={lake.name}
+            history={lake.history}
             spec={buildLakeChart(lake.history, localizer)}
             quantity={quantity}
-            initialIndex={-1}
-            describePoint={({ time }) => capitalize(localizer.formatLongDate(time))}
+            formatTime={localizer.formatLongDate}
             convertToAxisUnit={(tempC) => convertTemperature(tempC, localizer.units.temperature)}
           />
         )}

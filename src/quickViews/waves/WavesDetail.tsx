@@ -1,3 +1,4 @@
+import { ReadoutChart } from '../../components/ReadoutChart/ReadoutChart';
 import { StatRow, type Stat } from '../../components/StatRow/StatRow';
 import { isIceSeason } from '../../domain/stations';
 import type { WaveState } from '../../domain/waves';
@@ -11,13 +12,13 @@ import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
 import { EmptyDetail } from '../stations/EmptyDetail';
-import { MeasurementChart } from '../stations/MeasurementChart';
+import { EmptySection } from '../stations/EmptySection';
 import { RetryBanner } from '../stations/RetryBanner';
 import { StationList } from '../stations/StationList';
 import { useWaves } from './useWaves';
 import { WaveCompass } from './WaveCompass';
 import { buildWaveChart, summarizeWaves, type WaveData } from './waveSummary';
-import { createWaveQuantity, describeWaves, describeWaveTrend } from './waveText';
+import { createWaveQuantity, describeWaveTrend } from './waveText';
 
 function buildStats({ value, periodS, directionDeg }: WaveState, localizer: Localizer): Stat[] {
   const { translate, formatNumber, formatCompassPoint, formatOriginDirection } = localizer;
@@ -58,11 +59,12 @@ export function WavesDetail({ place }: QuickViewProps) {
     const [allBuoys, forecast] = data;
     const { current, hours, buoys } = summary;
     const distance = localizer.formatDistance(summary.forecastDistanceKm);
+    const trend = describeWaveTrend(hours, localizer, now);
     const areBuoysLifted = allBuoys?.length === 0 && isIceSeason(now);
     return (
       <>
         <DetailHero
-          caption={summary.source}
+          caption={summary.sourceLines.join('\n')}
           value={localizer.formatNumber(current.value, 1)}
           unit="m"
           spokenValue={summary.spokenHeadline}
@@ -75,20 +77,24 @@ export function WavesDetail({ place }: QuickViewProps) {
           <StatRow stats={buildStats(current, localizer)} />
         </DetailSection>
         {hours.length > 0 && (
-          <MeasurementChart
+          <DetailSection
             title={translate('waves.forecastTitle')}
-            note={`${describeWaveTrend(hours, localizer, now)} ${translate('waves.forecastNote', { distance })}`}
-            points={hours}
-            spec={buildWaveChart(hours, 4, localizer)}
-            quantity={quantity}
-            initialIndex={0}
-            describePoint={(hour) =>
-              `${capitalize(localizer.formatMoment(hour.time, now))}\n${describeWaves(hour, localizer)}`
-            }
-          />
+            note={`${trend} ${translate('waves.forecastNote', { distance })}`}
+          >
+            <ReadoutChart
+              spec={buildWaveChart(hours, 4, localizer)}
+              points={hours}
+              spokenLabel={trend}
+              getReadout={(hour) => ({
+                title: capitalize(localizer.formatMoment(hour.time, now)),
+                stats: buildStats(hour, localizer),
+                markerValue: hour.value,
+              })}
+            />
+          </DetailSection>
         )}
         {forecast && hours.length === 0 && (
-          <DetailSection title={translate('waves.forecastTitle')} note={translate('waves.noForecast')} />
+          <EmptySection title={translate('waves.forecastTitle')} message={translate('waves.noForecast')} />
         )}
         {buoys.length > 0 && (
           <DetailSection title={translate('waves.buoysTitle')}>
@@ -96,7 +102,7 @@ export function WavesDetail({ place }: QuickViewProps) {
           </DetailSection>
         )}
         {areBuoysLifted && (
-          <DetailSection title={translate('waves.buoysTitle')} note={translate('waves.buoysLiftedNote')} />
+          <EmptySection title={translate('waves.buoysTitle')} message={translate('waves.buoysLiftedNote')} />
         )}
       </>
     );

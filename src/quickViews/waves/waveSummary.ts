@@ -8,7 +8,7 @@ import type { Localizer } from '../../localization/localizer';
 import { buildAreaLayers, getMeasuredRange, MIN_CHART_POINT_COUNT } from '../stations/stationCharts';
 import {
   describeOutdatedReadings,
-  formatSource,
+  formatDistanceAndTime,
   formatSpokenSource,
   type EmptySummary,
 } from '../stations/stationText';
@@ -28,7 +28,8 @@ export interface WaveSummary {
   headline: string;
   spokenHeadline: string;
   sentence: string;
-  source: string;
+  /** The name, then the distance and the time. */
+  sourceLines: [string, string];
   spokenSource: string;
   /** Every buoy with a current measurement, nearest first. */
   buoys: WithDistance<BuoyReading>[];
@@ -52,7 +53,7 @@ export function hasWaveContent([buoys, forecast]: WaveData, place: Coordinates):
 }
 
 function describeMissingWaves(
-  [buoys]: WaveData,
+  [buoys, forecast]: WaveData,
   place: Coordinates,
   localizer: Localizer,
   now: number,
@@ -60,7 +61,9 @@ function describeMissingWaves(
   const oldReadings = buoys?.filter((buoy) => isLocalBuoy(buoy, place)) ?? [];
   if (oldReadings.length > 0)
     return describeOutdatedReadings(oldReadings, place, createWaveQuantity(localizer), localizer, now);
-  return localizer.translate(isIceSeason(now) ? 'waves.emptyInWinter' : 'waves.empty');
+  // A forecast that has merely expired says nothing about ice.
+  const mayBeFrozen = isIceSeason(now) && forecast?.hours.length === 0;
+  return localizer.translate(mayBeFrozen ? 'waves.emptyInWinter' : 'waves.empty');
 }
 
 export function summarizeWaves(
@@ -83,7 +86,12 @@ export function summarizeWaves(
   const current = shownBuoy ?? hours[0];
   if (!current) return { emptyMessage: describeMissingWaves(data, place, localizer, now) };
 
-  const isInland = isRemote(shownBuoy?.distanceKm ?? forecastDistanceKm);
+  const source = shownBuoy ?? {
+    name: translate('waves.forecastPoint'),
+    distanceKm: forecastDistanceKm,
+    time: current.time,
+  };
+  const isInland = isRemote(source.distanceKm);
   const formatHeadline = (height: string) => (isInland ? translate('waves.atSea', { height }) : height);
   const notice = isInland ? 'remote' : !buoy && getMissingBuoyReason(allBuoys, place, now);
   const quantity = createWaveQuantity(localizer);
@@ -95,12 +103,7 @@ export function summarizeWaves(
     headline: formatHeadline(quantity.formatValue(current.value)),
     spokenHeadline: formatHeadline(quantity.formatSpokenValue(current.value)),
     sentence: notice ? translate(`waves.notice.${notice}`) : describeWaves(current, localizer),
-    source: shownBuoy
-      ? formatSource(shownBuoy, localizer, now)
-      : translate('waves.forecastPoint', {
-          distance: localizer.formatDistance(forecastDistanceKm),
-          time: localizer.formatDayTime(current.time, now),
-        }),
+    sourceLines: [source.name, formatDistanceAndTime(source, localizer, now)],
     spokenSource: shownBuoy
       ? formatSpokenSource(shownBuoy, localizer, now)
       : translate('waves.spokenForecastPoint', {

@@ -1,3 +1,4 @@
+import { roundTo } from '../../domain/numbers';
 import type { WaveState } from '../../domain/waves';
 import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
@@ -13,8 +14,9 @@ const SEA_STATES = [
 const SMOOTH_SEA = { id: 'smooth', color: colors.precipitation } as const;
 const MIN_CHANGE_M = 0.3;
 
+/** Rounds as the view does, so that one shown height has one name. */
 function getSeaState(heightM: number) {
-  return SEA_STATES.find(({ minimumM }) => heightM >= minimumM) ?? SMOOTH_SEA;
+  return SEA_STATES.find(({ minimumM }) => roundTo(heightM, 1) >= minimumM) ?? SMOOTH_SEA;
 }
 
 export function createWaveQuantity({ translate, formatNumber }: Localizer): Quantity {

@@ -20,10 +20,10 @@ function WavesCard({ place }: QuickViewProps) {
   function getContent(data: WaveData): CardContent {
     const summary = summarizeWaves(data, place, localizer, now);
     if ('emptyMessage' in summary) return summary;
-    const { hours, buoys, source, spokenSource } = summary;
+    const { hours, buoys, sourceLines, spokenSource } = summary;
     const picture =
       hours.length > 0 ? (
-        <SourcedPicture source={source} spokenSource={spokenSource}>
+        <SourcedPicture source={sourceLines.join(' · ')} spokenSource={spokenSource}>
           <TimeChart
             spec={buildWaveChart(hours, 2, localizer)}
             height={SOURCED_CHART_HEIGHT}
