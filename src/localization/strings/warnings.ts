@@ -20,7 +20,7 @@ export const warnings = defineStrings({
     spokenEnd: 'in force, ends %{end}',
     levelsTitle: 'Warning levels',
     coverage: 'Includes the warnings for this place and for sea areas within 5 km.',
-    openMap: 'FMI’s warning map',
+    openMap: 'Open FMI’s warning map',
     mapUrl: 'https://en.ilmatieteenlaitos.fi/warnings',
   },
   fi: {
@@ -42,7 +42,7 @@ export const warnings = defineStrings({
     spokenEnd: 'voimassa, päättyy %{end}',
     levelsTitle: 'Varoitustasot',
     coverage: 'Mukana ovat tämän paikan ja enintään 5 km:n päässä olevien merialueiden varoitukset.',
-    openMap: 'Ilmatieteen laitoksen varoituskartta',
+    openMap: 'Avaa varoituskartta',
     mapUrl: 'https://www.ilmatieteenlaitos.fi/varoitukset',
   },
 });

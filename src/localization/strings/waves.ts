@@ -55,9 +55,9 @@ export const waves = defineStrings({
       veryRough: 'Erittäin kovaa aallokkoa',
     },
     period: 'jakso %{seconds} s',
-    rising: 'Kasvaa, %{moment} jo %{height}.',
-    easing: 'Laantuu, %{moment} enää %{height}.',
-    steady: 'Pysyy lähes ennallaan.',
+    rising: 'Aallokko kasvaa %{height}:iin %{moment}.',
+    easing: 'Aallokko laantuu %{height}:iin %{moment}.',
+    steady: 'Aallokko pysyy lähes ennallaan.',
     notice: {
       remote: 'Lähellä ei aaltotietoja. Tämä on lähin merialue.',
       buoysLifted: 'Poijut on nostettu talveksi. Tämä on ennuste.',

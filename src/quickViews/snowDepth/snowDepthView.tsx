@@ -83,7 +83,8 @@ function SnowDepthDetail({ place }: QuickViewProps) {
       <>
         <DetailHero
           caption={formatHeroCaption(nearest, localizer, now)}
-          value={summary.headline}
+          value={nearest.value > 0 ? localizer.formatNumber(nearest.value) : summary.headline}
+          unit={nearest.value > 0 ? 'cm' : undefined}
           spokenValue={summary.spokenHeadline}
           description={summary.sentence}
           picture={<SnowStake depthCm={nearest.value} />}

@@ -5,7 +5,6 @@ import { Card } from '../../components/Card/Card';
 import type { WeatherWarning } from '../../domain/warnings';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import { getWarningAppearance } from './warningAppearance';
 import { styles } from './WarningItem.styles';
@@ -14,12 +13,14 @@ import { formatSpokenPeriod } from './warningSummary';
 /** One warning in full, in FMI's own words. */
 export function WarningItem({ warning }: { warning: WeatherWarning }) {
   const localizer = useLocalizer();
-  const { translate, formatDayTime } = localizer;
+  const { translate, formatDayLabel, formatTime } = localizer;
   const now = useNow();
   const { Icon, color } = getWarningAppearance(warning);
   const { event, description, impacts, areaName } = warning.texts[localizer.language];
   const level = `${translate(`warnings.level.${warning.level}`)} · ${translate(`warnings.meaning.${warning.level}`)}`;
-  const period = capitalize(`${formatDayTime(warning.start, now)} – ${formatDayTime(warning.end, now)}`);
+  const period = [warning.start, warning.end]
+    .map((time) => `${formatDayLabel(time, now)} ${formatTime(time)}`)
+    .join(' – ');
   const spokenParts = [
     event,
     level,
