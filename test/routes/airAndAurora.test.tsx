@@ -119,7 +119,7 @@ describe('aurora', () => {
     await renderDetail('aurora', { ...services, kpForecast: { fetchKpIntervals } });
     await fireEvent.press(screen.getByText('Try again'));
     await advanceTime();
-    expect(screen.getByLabelText(/^Tonight: Likely/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Chance of auroras: Likely tonight/)).toBeOnTheScreen();
   });
 
   test('scrubbing Kp moves the cloud cursor too', async () => {

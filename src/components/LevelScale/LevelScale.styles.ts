@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
   track: { height: 10, borderRadius: radius.full },
   // A long word may extend past its segment, so that it does not break on a narrow screen.
   label: { marginHorizontal: -6 },
+  wideLabel: { marginHorizontal: -spacing.lg },
   marker: {
     position: 'absolute',
     top: 0,

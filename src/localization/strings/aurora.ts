@@ -8,7 +8,7 @@ export const aurora = defineStrings({
     chance: { unlikely: 'Unlikely', unknown: 'No forecast', possible: 'Possible', likely: 'Likely' },
     chanceNow: '%{chance} now',
     chanceTonight: '%{chance} tonight',
-    tonight: 'Tonight',
+    chanceTitle: 'Chance of auroras',
     tooBright: 'Too bright',
     darknessReturns: 'The nights are dark enough again from around %{date}.',
     noKp: 'There is no Kp forecast for tonight.',
@@ -29,8 +29,7 @@ export const aurora = defineStrings({
     activity: { low: 'Quiet', moderate: 'Active', high: 'Strong' },
     activityNote:
       'The nearest magnetometer reacts to auroras even in daylight and behind clouds. Seeing them takes a dark, clear sky.',
-    noStation:
-      'No magnetometer within %{distance} has a current value, so the chance rests on the Kp forecast.',
+    noStation: 'No magnetometer within %{distance} has a current value.',
     rIndex: 'R-index',
     measuredAt: 'Measured',
     laterNights: 'Coming nights',
@@ -43,7 +42,7 @@ export const aurora = defineStrings({
     chance: { unlikely: 'Tuskin', unknown: 'Ei ennustetta', possible: 'Ehkä', likely: 'Luultavasti' },
     chanceNow: '%{chance} nyt',
     chanceTonight: '%{chance} yöllä',
-    tonight: 'Tänä yönä',
+    chanceTitle: 'Näkyykö revontulia?',
     tooBright: 'Liian valoisaa',
     darknessReturns: 'Yöt ovat taas riittävän pimeitä noin %{date} alkaen.',
     noKp: 'Tälle yölle ei ole Kp-ennustetta.',
@@ -64,8 +63,7 @@ export const aurora = defineStrings({
     activity: { low: 'Rauhallinen', moderate: 'Kohonnut', high: 'Voimakas' },
     activityNote:
       'Lähin magnetometri havaitsee revontulet myös päivällä ja pilvien takaa. Niiden näkeminen vaatii pimeän ja selkeän taivaan.',
-    noStation:
-      'Alle %{distance}:n päässä ei ole magnetometriä, jolla olisi tuore mittaus. Arvio perustuu Kp-ennusteeseen.',
+    noStation: 'Alle %{distance}:n päässä ei ole magnetometriä, jolla olisi tuore mittaus.',
     rIndex: 'R-indeksi',
     measuredAt: 'Mitattu',
     laterNights: 'Tulevat yöt',

@@ -33,9 +33,9 @@ export const uvIndex = defineStrings({
     category: {
       low: 'Heikko',
       moderate: 'Kohtalainen',
-      high: 'Vahva',
-      veryHigh: 'Hyvin vahva',
-      extreme: 'Erittäin vahva',
+      high: 'Voimakas',
+      veryHigh: 'Hyvin voimakas',
+      extreme: 'Äärimmäinen',
     },
     noUv: 'UV-säteilyä ei tänään juuri ole. Ei tarvetta suojautua.',
     comingPeak: 'Korkeimmillaan %{uvIndex} %{moment}.',

@@ -37,7 +37,13 @@ function AirQualitySections({ forecast }: { forecast: AirQualityForecast }) {
   const spec = useMemo(() => buildAirQualityChart(hours, now, localizer), [hours, now, localizer]);
   const [selectedTime, setSelectedTime] = useState<number>();
   const [current] = hours;
-  if (!current) return <StateMessage icon={Leaf} message={translate('airQuality.noCurrentData')} />;
+  if (!current) {
+    return (
+      <DetailSection>
+        <StateMessage icon={Leaf} message={translate('airQuality.noCurrentData')} />
+      </DetailSection>
+    );
+  }
 
   const hour = hours.find(({ time }) => time === selectedTime) ?? current;
   const timeLabel = hour === current ? translate('calendar.now') : capitalize(formatDayTime(hour.time, now));

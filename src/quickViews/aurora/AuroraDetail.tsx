@@ -15,7 +15,7 @@ import { getChanceTextColor } from './auroraCharts';
 import { AuroraHours } from './AuroraHours';
 import { MAX_STATION_DISTANCE_KM, type AuroraNight } from './auroraOutlook';
 import { AuroraSky } from './AuroraSky';
-import { describeNight, describeTonight } from './auroraText';
+import { describeNight, describeTonight, formatAuroraHeadline } from './auroraText';
 import { MagnetometerScale } from './MagnetometerScale';
 import { AURORA_PROVIDER_IDS, useAurora, type AuroraData } from './useAurora';
 
@@ -44,7 +44,7 @@ function AuroraSections({ data, place }: { data: AuroraData; place: Place }) {
   const { tonight, nights, hours, magnetometer, failure, now } = data;
   const localizer = useLocalizer();
   const { translate, formatDistance } = localizer;
-  const chance = tonight?.bestHour.chance;
+
   // A night is listed only when the outlook and the Kp forecast reach its end.
   const laterNights = nights.filter(
     (night) => night !== tonight && night.hours.every((hour) => hour.kp !== null && hour !== hours.at(-1)),
@@ -59,8 +59,8 @@ function AuroraSections({ data, place }: { data: AuroraData; place: Place }) {
         />
       )}
       <DetailHero
-        caption={translate('aurora.tonight')}
-        value={translate(chance ? `aurora.chance.${chance}` : 'aurora.tooBright')}
+        caption={translate('aurora.chanceTitle')}
+        value={formatAuroraHeadline(tonight, now, localizer)}
         description={describeTonight(tonight, place, now, localizer)}
         picture={<AuroraSky bestHour={tonight?.bestHour} />}
       />

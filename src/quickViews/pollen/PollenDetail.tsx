@@ -39,7 +39,9 @@ function ReportSections({ report }: { report: PollenReport }) {
     <>
       <DetailHero
         caption={summary.speciesList ?? translate('pollen.allSpecies')}
-        value={summary.label}
+        value={
+          summary.speciesList ? translate('pollen.levelPhrase', { level: summary.label }) : summary.label
+        }
         description={describeSource(report, localizer)}
         picture={<PollenGauge level={summary.level} />}
       />

@@ -37,15 +37,15 @@ function UvDayRow({ day, now }: { day: UvDay; now: number }) {
   const { translate, formatNumber, formatWeekday } = localizer;
   const category = getUvCategory(day.peak.uvIndex);
   const title = day.start <= now ? translate('calendar.today') : capitalize(formatWeekday(day.start, 'long'));
-  const value = `${translate(`uvIndex.category.${category.id}`)} · ${formatNumber(day.peak.uvIndex)}`;
-  const protection = formatProtection(day, localizer);
+  const value = `UV ${formatNumber(day.peak.uvIndex)}`;
+  const subtitle = `${translate(`uvIndex.category.${category.id}`)} · ${formatProtection(day, localizer)}`;
   return (
     <Row
       title={title}
-      subtitle={protection}
+      subtitle={subtitle}
       value={value}
       valueColor={category.color}
-      spokenLabel={`${title}: ${value}. ${protection}`}
+      spokenLabel={`${title}: ${value}. ${subtitle}`}
     />
   );
 }
@@ -117,7 +117,13 @@ function UvForecast({ forecast, timeZone }: { forecast: AirQualityForecast; time
   const { translate } = useLocalizer();
   const now = useNow(UV_SAMPLE_STEP_MS);
   const outlook = useMemo(() => buildUvOutlook(forecast, now, timeZone), [forecast, now, timeZone]);
-  if (!outlook) return <StateMessage icon={Sun} message={translate('uvIndex.noCurrentData')} />;
+  if (!outlook) {
+    return (
+      <DetailSection>
+        <StateMessage icon={Sun} message={translate('uvIndex.noCurrentData')} />
+      </DetailSection>
+    );
+  }
   return <UvSections outlook={outlook} />;
 }
 
