@@ -18,6 +18,8 @@ async function openWindDetail() {
   const { page, problems } = await openApp({ places: [TAMPERE], path: '/place/tampere/view/wind' });
   for (const sourceName of ['FMI', 'MET Norway', 'Open-Meteo'])
     await page.getByRole('button', { name: new RegExp(`^${sourceName}, \\d`) }).waitFor();
+  // The plot has no width until its first layout.
+  await page.getByTestId('time-chart').locator('svg').waitFor();
   const chart = page.getByRole('slider');
   const box = await getBox(chart);
   const getPoint = (hourIndex: number) => ({

@@ -22,6 +22,8 @@ function defineDetailScreenshot(
 
 /** Drags the cursor to `fraction` of the plot's width. */
 async function scrubChart({ page }: AppPage, fraction: number) {
+  // The plot has no width until its first layout.
+  await page.getByTestId('time-chart').locator('svg').waitFor();
   const box = await page.getByRole('slider').boundingBox();
   if (!box) throw new Error('The chart is not visible.');
   const y = box.y + box.height / 2;

@@ -8,9 +8,9 @@ export const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     width: 1,
-    backgroundColor: 'rgba(255, 255, 255, 0.6)',
     pointerEvents: 'none',
   },
+  line: { flex: 1, backgroundColor: 'rgba(255, 255, 255, 0.6)' },
   marker: {
     position: 'absolute',
     top: -10,

@@ -27,12 +27,14 @@ export interface ChartCursor {
 interface ChartScrubberProps {
   cursor: ChartCursor;
   scales: ChartScales;
+  /** The y at which the cursor's line starts, under the glyph row. */
+  plotTop?: number;
   spokenLabel: string;
 }
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function ChartScrubber({ cursor, scales, spokenLabel }: ChartScrubberProps) {
+export function ChartScrubber({ cursor, scales, plotTop = 0, spokenLabel }: ChartScrubberProps) {
   const { getX } = scales;
   const { times, selectedIndex, onSelect, markers, spokenValue } = cursor;
 
@@ -72,6 +74,7 @@ export function ChartScrubber({ cursor, scales, spokenLabel }: ChartScrubberProp
         style={StyleSheet.absoluteFill}
       >
         <View style={[styles.cursor, { transform: [{ translateX: getX(times[selectedIndex] ?? 0) }] }]}>
+          <View style={[styles.line, { marginTop: plotTop }]} />
           {layoutCursorMarkers(markers, scales).map(({ key, x, y, element }) => (
             <View key={key} style={[styles.marker, { transform: [{ translateX: x }, { translateY: y }] }]}>
               {element ?? <View style={styles.dot} />}

@@ -39,7 +39,14 @@ export function TimeChart({ spec, height, spokenLabel, cursor }: TimeChartProps)
     >
       <View style={{ width: plotWidth, height }}>
         {plotWidth > 0 && <ChartPlot spec={spec} scales={scales} width={plotWidth} height={height} />}
-        {cursor && <ChartScrubber cursor={cursor} scales={scales} spokenLabel={spokenLabel} />}
+        {cursor && (
+          <ChartScrubber
+            cursor={cursor}
+            scales={scales}
+            plotTop={scales.getY(spec.valueAxis.maximum)}
+            spokenLabel={spokenLabel}
+          />
+        )}
       </View>
       <View aria-hidden style={styles.valueAxis}>
         {spec.valueAxis.ticks.map(({ value, label }) => (

@@ -10,7 +10,7 @@ export const GLYPH_ROW_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 7;
 const MIN_LABEL_GAP = 4;
 const MIN_CURSOR_MARKER_DISTANCE = 7;
-const CURSOR_MARKER_OFFSETS = [0, 11, 21, 31];
+const CURSOR_MARKER_OFFSETS = [0, -10, 10, 19];
 
 /** Relative path commands that start at the centre of the marker. */
 const MARKER_OUTLINES: Record<MarkerShape, string> = {
@@ -72,7 +72,7 @@ export function buildMarkersPath(
     .join('');
 }
 
-/** Moves a cursor marker to the right when it would cover an earlier one of `markers`. */
+/** Moves a cursor marker sideways when it would cover an earlier one of `markers`. */
 export function layoutCursorMarkers<Marker extends { value: number }>(
   markers: readonly Marker[],
   { getY }: ChartScales,

@@ -33,7 +33,7 @@ export const precipitation = defineStrings({
     loadFailed: 'Sade-ennuste ei latautunut.',
     today: '%{amount} tänään',
     dryToday: 'Tänään poutaa',
-    type: { rain: 'Vesisade', sleet: 'Räntä', snow: 'Lumi' },
+    type: { rain: 'Vettä', sleet: 'Räntää', snow: 'Lunta' },
     object: { rain: 'sadetta', sleet: 'räntää', snow: 'lunta' },
     expect: {
       all: 'Kaikki kolme ennustavat %{type}',

@@ -1,6 +1,7 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
-import { useIsStackedLayout, useScaledWidth } from '../../hooks/useScaledWidth';
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { DetailHero } from '../frame/DetailHero';
+import { useIsNarrowLayout } from '../frame/useIsNarrowLayout';
 import type { CurveContext } from './Curve';
 import { formatOptionalValue, formatSampleTime } from './curveTexts';
 import type { CurveViewOptions } from './CurveViewOptions';
@@ -12,7 +13,7 @@ interface CurveHeroProps extends Pick<CurveViewOptions, 'curve' | 'Picture'> {
 
 /** The consensus at the cursor. Its height is the same for every sample. */
 export function CurveHero({ curve, Picture, sample, context }: CurveHeroProps) {
-  const pictureSize = useScaledWidth() < 360 ? 68 : 96;
+  const pictureSize = useIsNarrowLayout() ? 68 : 96;
   const isStacked = useIsStackedLayout();
   const { consensus } = sample;
   const { text, spokenText } = formatOptionalValue(curve, consensus, context);

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { colors } from '../../styles/tokens';
 import { styles } from './DetailHero.styles';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** A longer value is a word or a phrase, which would not fit at the size of a number. */
 const MAX_LARGE_VALUE_LENGTH = 7;
@@ -34,6 +35,7 @@ export function DetailHero({
   description,
   picture,
 }: DetailHeroProps) {
+  const isNarrow = useIsNarrowLayout();
   const lines = [description].flat();
   const lineProps = typeof description === 'string' ? undefined : SINGLE_LINE_PROPS;
   return (
@@ -47,12 +49,21 @@ export function DetailHero({
         <AppText variant="label" weight="regular" color={colors.textOnGradient} {...lineProps}>
           {caption}
         </AppText>
-        <AppText variant="hero" style={value.length > MAX_LARGE_VALUE_LENGTH && styles.phrase} {...lineProps}>
+        <AppText
+          variant="hero"
+          style={[isNarrow && styles.narrowValue, value.length > MAX_LARGE_VALUE_LENGTH && styles.phrase]}
+          {...lineProps}
+        >
           {value}
           {unit !== undefined && <AppText variant="title" weight="medium">{` ${unit}`}</AppText>}
         </AppText>
         {lines.map((line, lineIndex) => (
-          <AppText key={lineIndex} variant="label" {...lineProps}>
+          <AppText
+            key={lineIndex}
+            variant={isNarrow && lineProps ? 'caption' : 'label'}
+            weight="medium"
+            {...lineProps}
+          >
             {line || NO_BREAK_SPACE}
           </AppText>
         ))}

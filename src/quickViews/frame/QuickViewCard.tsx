@@ -16,6 +16,7 @@ import { colors } from '../../styles/tokens';
 import { LoadFailure } from './LoadFailure';
 import { useQuickViewContext } from './QuickViewContext';
 import { StaleNotice } from './StaleNotice';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { styles } from './QuickViewCard.styles';
 
 /** Every card's picture has this height, so that nothing moves when data arrives or the view changes. */
@@ -45,6 +46,8 @@ interface QuickViewCardProps<Data> {
 export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: QuickViewCardProps<Data>) {
   const { view, openPicker, openDetail } = useQuickViewContext();
   const { translate } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
+  const headerVariant = isNarrow ? 'label' : 'body';
   const title = translate(`${view.id}.title`);
   const openLabel = translate('quickView.openDetail', { title });
   const content = remoteData.status === 'ready' ? getContent(remoteData.data) : undefined;
@@ -58,8 +61,8 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
           onPress={openPicker}
           style={styles.titleButton}
         >
-          <view.icon size={18} color={colors.link} />
-          <AppText weight="bold" style={styles.shrinking}>
+          {!isNarrow && <view.icon size={18} color={colors.link} />}
+          <AppText variant={headerVariant} weight="bold" style={styles.shrinking}>
             {title}
           </AppText>
           <ChevronDown size={16} color={colors.textSecondary} />
@@ -69,7 +72,13 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
           onPress={openDetail}
           style={styles.headlineButton}
         >
-          <AppText weight="bold" align="right" color={summary?.headlineColor} style={styles.shrinking}>
+          <AppText
+            variant={headerVariant}
+            weight="bold"
+            align="right"
+            color={summary?.headlineColor}
+            style={styles.shrinking}
+          >
             {summary?.headline}
           </AppText>
           <Maximize2 size={15} color={colors.textSecondary} />

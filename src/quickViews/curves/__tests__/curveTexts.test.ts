@@ -74,7 +74,7 @@ describe('describeSourceStatus', () => {
     const context = buildTestCurveContext(windCurve, {
       metno: buildHourPoints(1, () => ({ isInterpolated: true })),
     });
-    expect(describeStatus(windCurve, context, 'metno')).toBe('Estimated from 6-hour steps');
+    expect(describeStatus(windCurve, context, 'metno')).toBe('From 6-hour steps');
   });
 
   test('says that MET Norway has no visibility', () => {
