@@ -17,6 +17,11 @@ const NEWEST_TIME = TEST_TIME - 5 * MINUTE_MS;
 const OLDEST_TIME = NEWEST_TIME - 2 * HOUR_MS;
 const NETWORK_ERROR = new ProviderError('network', 'The request failed.');
 
+/** The hourly and daily lists would take most of each test's time. */
+function renderWithoutForecastLists(options: Parameters<typeof renderApp>[0]) {
+  return renderApp({ ...options, settings: { hiddenSections: ['hourly', 'daily'] } });
+}
+
 /** Without a Google Maps key, Android has the schematic map, which draws once it has a size. */
 async function layOutMap() {
   if (Platform.OS !== 'android') return;
@@ -26,7 +31,11 @@ async function layOutMap() {
 }
 
 async function openSheet({ id }: { id: number }, roadWeather = createFakeRoadWeatherClient('default')) {
-  await renderApp({ places: [TAMPERE], path: `${ROADS_PATH}?stationId=${id}`, services: { roadWeather } });
+  await renderWithoutForecastLists({
+    places: [TAMPERE],
+    path: `${ROADS_PATH}?stationId=${id}`,
+    services: { roadWeather },
+  });
   await advanceTime();
   await advanceTime();
   return within(screen.getByTestId('sheet'));
@@ -34,7 +43,7 @@ async function openSheet({ id }: { id: number }, roadWeather = createFakeRoadWea
 
 describe('road weather section', () => {
   test('lists the three nearest stations in order', async () => {
-    await renderApp({ places: [TAMPERE] });
+    await renderWithoutForecastLists({ places: [TAMPERE] });
     expect(screen.getAllByTestId('road-station-row').map((row) => row.props.accessibilityLabel)).toEqual([
       expect.stringMatching(/^Road 3, Lakalaiva, 4 kilometres, Dry, road temperature .*, Not slippery$/),
       expect.stringMatching(/^Road 12, Alasjärvi, 6 kilometres/),
@@ -43,19 +52,19 @@ describe('road weather section', () => {
   });
 
   test('is absent outside Finland', async () => {
-    await renderApp({ places: [MALAGA] });
+    await renderWithoutForecastLists({ places: [MALAGA] });
     expect(screen.queryByText('Road weather')).toBeNull();
   });
 
   test('says when no station is near', async () => {
-    await renderApp({ places: [UTSJOKI] });
-    expect(screen.getByText('There is no road weather station within 30 km.')).toBeOnTheScreen();
+    await renderWithoutForecastLists({ places: [UTSJOKI] });
+    expect(screen.getByText('No road weather station within 30 km.')).toBeOnTheScreen();
   });
 
   test('recovers from a failure on retry', async () => {
     const roadWeather = createFakeRoadWeatherClient('default');
     jest.spyOn(roadWeather, 'fetchStations').mockRejectedValueOnce(NETWORK_ERROR);
-    await renderApp({ places: [TAMPERE], services: { roadWeather } });
+    await renderWithoutForecastLists({ places: [TAMPERE], services: { roadWeather } });
 
     await fireEvent.press(within(screen.getByTestId('road-weather-section')).getByText('Try again'));
     await advanceTime();
@@ -64,7 +73,7 @@ describe('road weather section', () => {
   });
 
   test('gives no estimate from a cached reading of two hours ago', async () => {
-    await renderApp({ places: [TAMPERE] });
+    await renderWithoutForecastLists({ places: [TAMPERE] });
     await restartApp({ scenario: 'offline' }, 2 * HOUR_MS);
     expect(
       screen.getByLabelText('Road 3, Lakalaiva, 4 kilometres, Last reading 14:15, No estimate'),
@@ -74,14 +83,14 @@ describe('road weather section', () => {
 
 describe('road weather map', () => {
   test('opens from the section', async () => {
-    const { getPathname } = await renderApp({ places: [TAMPERE] });
+    const { getPathname } = await renderWithoutForecastLists({ places: [TAMPERE] });
     await fireEvent.press(screen.getByText('Map'));
     await advanceTime();
     expect(getPathname()).toBe(ROADS_PATH);
   });
 
   test('a marker opens its station', async () => {
-    await renderApp({ places: [TAMPERE], path: ROADS_PATH });
+    await renderWithoutForecastLists({ places: [TAMPERE], path: ROADS_PATH });
     await layOutMap();
 
     await fireEvent.press(screen.getByLabelText('Road 9 Kangasala, Ruutana: Not slippery'));
@@ -96,7 +105,7 @@ describe('road weather map', () => {
     jest.spyOn(roadWeather, 'fetchStations').mockResolvedValue(stations);
     const fetchMeasurements = jest.spyOn(roadWeather, 'fetchMeasurements').mockResolvedValue([]);
 
-    await renderApp({ places: [TAMPERE], path: ROADS_PATH, services: { roadWeather } });
+    await renderWithoutForecastLists({ places: [TAMPERE], path: ROADS_PATH, services: { roadWeather } });
 
     const loadedIds = fetchMeasurements.mock.calls.map(([stationId]) => stationId);
     expect(loadedIds).toEqual(expect.arrayContaining([0, 1, 2, 3, 4]));
@@ -107,7 +116,7 @@ describe('road weather map', () => {
 describe('station sheet', () => {
   test.each([
     ['oldImage', 'Old image · 11:13'],
-    ['noCamera', 'There is no camera within 5 km of this station.'],
+    ['noCamera', 'No camera within 5 km of this station.'],
     ['noSurfaceSensor', 'No estimate'],
     ['oldReading', 'The last reading is from 11:15, too old to describe the road now.'],
   ] as const)('shows the state %s', async (variant, expectedText) => {
@@ -152,7 +161,7 @@ describe('radar', () => {
   }
 
   async function renderRadar(path: string, radar = createRadar()) {
-    await renderApp({
+    await renderWithoutForecastLists({
       places: [{ ...TAMPERE, quickViewId: path === '/' ? 'radar' : 'wind' }],
       path,
       services: { radar },

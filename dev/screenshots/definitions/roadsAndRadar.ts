@@ -1,24 +1,33 @@
 import type { Place } from '../../../src/domain/place';
+import type { Translate } from '../../../src/localization/translator';
+import type { AppPage } from '../../browser/openApp';
 import { SAMPLE_STATIONS } from '../../fakes/roadWeatherFake';
 import { HELSINKI, MARIEHAMN, TAMPERE, UTSJOKI } from '../../samplePlaces';
 import { defineQuickViewScreenshots, type Screenshot } from '../Screenshot';
 
 type Options = Omit<Screenshot, 'name'>;
 
+const ROW_MOUNT_MS = 2000;
 const RADAR_PATH = '/place/tampere/view/radar';
 
 /** A row's label ends with the loading text until its measurements arrive. */
-const waitForRows: Screenshot['prepare'] = ({ page }, translate) =>
-  page.getByLabel(translate('common.loading')).first().waitFor({ state: 'hidden' });
+async function waitForRows({ page }: AppPage, translate: Translate) {
+  await page.waitForTimeout(ROW_MOUNT_MS);
+  await page
+    .getByTestId('road-station-row')
+    .and(page.getByLabel(translate('common.loading')))
+    .first()
+    .waitFor({ state: 'hidden' });
+}
 
 function defineRoadScreenshots(variant: string, place: Place, options: Options = {}): Screenshot[] {
   return [
     {
       name: `roads-${variant}-card`,
       places: [place],
-      prepare: async ({ page }) => {
-        await page.getByTestId('road-weather-section').scrollIntoViewIfNeeded();
-      },
+      settings: { hiddenSections: ['quickView', 'hourly', 'daily'] },
+      isFullHeight: true,
+      prepare: waitForRows,
       ...options,
     },
     {
@@ -33,7 +42,7 @@ function defineRoadScreenshots(variant: string, place: Place, options: Options =
 
 function defineSheetScreenshot(variant: string, stationId: number, options: Options = {}): Screenshot {
   const path = `/place/tampere/roads?stationId=${stationId}`;
-  return { name: `roads-sheet-${variant}`, places: [TAMPERE], path, ...options };
+  return { name: `roads-sheet-${variant}`, places: [TAMPERE], path, prepare: waitForRows, ...options };
 }
 
 export const screenshots: Screenshot[] = [
@@ -47,7 +56,10 @@ export const screenshots: Screenshot[] = [
     places: [TAMPERE],
     path: '/place/tampere/roads',
     scenario: 'inSeason',
-    prepare: ({ page }, translate) => page.getByLabel(translate('map.zoomIn')).click(),
+    prepare: async (app, translate) => {
+      await waitForRows(app, translate);
+      await app.page.getByLabel(translate('map.zoomIn')).click();
+    },
   },
   ...Object.entries(SAMPLE_STATIONS).map(([variant, { id }]) => defineSheetScreenshot(variant, id)),
   defineSheetScreenshot('winter', SAMPLE_STATIONS.secondWorking.id, { scenario: 'inSeason' }),
@@ -55,12 +67,15 @@ export const screenshots: Screenshot[] = [
     name: 'roads-sheet-offline',
     places: [TAMPERE],
     path: '/place/tampere/roads',
-    prepare: ({ restart }) =>
-      restart({
+    prepare: async (app, translate) => {
+      await waitForRows(app, translate);
+      await app.restart({
         path: `/place/tampere/roads?stationId=${SAMPLE_STATIONS.working.id}`,
         scenario: 'offline',
         time: '2026-09-23T11:50:00Z',
-      }),
+      });
+      await waitForRows(app, translate);
+    },
   },
 
   ...defineQuickViewScreenshots('radar', 'inland'),

@@ -10,7 +10,11 @@ const SYMBOL_SIZE = { width: 26, height: 26 };
 /** The north mark and the zoom buttons. */
 const NORTH_MARK_SIZE = { width: 80, height: 96 };
 const ZOOM_BUTTONS_SIZE = { width: 112, height: 200 };
+/** In half turns clockwise from east, in order of preference. */
+const RING_LABEL_ANGLES = [0.75, 1.25, 0.25, 1.75, 1, 0.5, 0, 1.5];
 const MIN_TOWN_SPACING = 48;
+/** A name that moved further would point at the wrong spot. */
+const MAX_LABEL_MOVE = 30;
 
 /** `x` and `y` are the middle. */
 type Box = Point & Size;
@@ -47,10 +51,12 @@ function getAdjacentLabels(label: MapLabel, box: Box): MapLabel[] {
     { ...label, y: box.y + offsetY },
     { ...label, x: box.x - offsetX },
     { ...label, x: box.x + offsetX },
-  ].sort((left, right) => getMoveLength(left) - getMoveLength(right));
+  ]
+    .filter((candidate) => getMoveLength(candidate) <= MAX_LABEL_MOVE)
+    .sort((left, right) => getMoveLength(left) - getMoveLength(right));
 }
 
-/** Places the markers by priority, then the ring labels and the town names, so that none covers another. */
+/** Places the markers by priority, then the town names and the ring labels, so that none covers another. */
 export function layoutSymbols<Marker extends Coordinates & { priority: number }>(
   viewport: Viewport,
   markers: readonly Marker[],
@@ -76,13 +82,24 @@ export function layoutSymbols<Marker extends Coordinates & { priority: number }>
       return { marker, point, hasRoom: claimFirstFree([{ ...point, ...SYMBOL_SIZE }]) !== undefined };
     });
 
-  occupiedBoxes.push({ ...placePoint, ...SYMBOL_SIZE });
-  const symbolBoxes = [...occupiedBoxes];
-  occupiedBoxes.push({ x: width, y: 0, ...NORTH_MARK_SIZE });
+  occupiedBoxes.push({ ...placePoint, ...SYMBOL_SIZE }, { x: width, y: 0, ...NORTH_MARK_SIZE });
   if (hasZoomButtons) occupiedBoxes.push({ x: width, y: height, ...ZOOM_BUTTONS_SIZE });
 
+  const townLabels: MapLabel[] = [];
+  const namedPoints: Point[] = [];
+  for (const town of TOWNS) {
+    const label = createLabel(town.name, getPoint(town));
+    if (!isWithin(label, viewport)) continue;
+    if (namedPoints.some(({ x, y }) => Math.hypot(x - label.x, y - label.y) < MIN_TOWN_SPACING)) continue;
+    const obstacles = occupiedBoxes.filter((box) => isOverlapping(label, box));
+    const placedLabel = claimFirstFree([label, ...obstacles.flatMap((box) => getAdjacentLabels(label, box))]);
+    if (!placedLabel) continue;
+    townLabels.push(placedLabel);
+    namedPoints.push(label);
+  }
+
   const ringLabels = rings.flatMap(({ radiusKm, text }) => {
-    const candidates = [0.75, 1.25, 0.25, 1.75, 1, 0.5].map((halfTurns) =>
+    const candidates = RING_LABEL_ANGLES.map((halfTurns) =>
       createLabel(text, {
         x: placePoint.x + radiusKm * pointsPerKm * Math.cos(halfTurns * Math.PI),
         y: placePoint.y + radiusKm * pointsPerKm * Math.sin(halfTurns * Math.PI),
@@ -90,16 +107,6 @@ export function layoutSymbols<Marker extends Coordinates & { priority: number }>
     );
     return claimFirstFree(candidates) ?? [];
   });
-
-  const townLabels: MapLabel[] = [];
-  for (const town of TOWNS) {
-    const label = createLabel(town.name, getPoint(town));
-    if (!isWithin(label, viewport)) continue;
-    if (townLabels.some(({ x, y }) => Math.hypot(x - label.x, y - label.y) < MIN_TOWN_SPACING)) continue;
-    const coveringSymbol = symbolBoxes.find((box) => isOverlapping(label, box));
-    const placedLabel = claimFirstFree(coveringSymbol ? getAdjacentLabels(label, coveringSymbol) : [label]);
-    if (placedLabel) townLabels.push(placedLabel);
-  }
 
   return { placedMarkers, ringLabels, townLabels };
 }

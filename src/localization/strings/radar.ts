@@ -25,7 +25,7 @@ export const radar = defineStrings({
   fi: {
     title: 'Sadetutka',
     loadFailed: 'Tutkakuva ei latautunut.',
-    summary: 'Mitattu %{age}. Sateet näkyvät väreinä.',
+    summary: 'Mitattu %{age}. Sade näkyy värinä.',
     age: {
       minutes: '%{minutes} min sitten',
       hours: '%{hours} h sitten',
@@ -39,7 +39,7 @@ export const radar = defineStrings({
     play: 'Toista',
     pause: 'Keskeytä',
     timeline: 'Tutkakuvan aika',
-    legendTitle: 'Sateen voimakkuus, mm tunnissa',
+    legendTitle: 'Sade, mm tunnissa',
     legendLabel:
       'Väriasteikko millimetreinä tunnissa. Sininen ja vihreä ovat heikkoa sadetta, alle 1. Keltainen ja oranssi ovat kohtalaista, enintään 5. Punainen ja violetti ovat voimakasta.',
     light: 'Heikko',

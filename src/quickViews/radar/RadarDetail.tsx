@@ -43,7 +43,7 @@ function RadarPlayer({ place, newestTime }: { place: Place; newestTime: number }
 
   return (
     <>
-      {isOutdated && <Banner icon={Clock} message={sentence} />}
+      {isOutdated && !hasFailed && <Banner icon={Clock} message={sentence} />}
       <View style={[styles.map, { height }]}>
         {/* Without an image the map would look free of rain, so it is covered. It stays mounted to keep its zoom. */}
         <View aria-hidden={!frame?.image} style={{ height }}>

@@ -7,5 +7,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   bar: { overflow: 'hidden', borderRadius: radius.full },
   swatch: { flex: 1, height: 10 },
+  // A long name may extend beyond its colors.
+  intensity: { marginHorizontal: -spacing.md },
   cell: { flex: 1 },
 });

@@ -21,7 +21,12 @@ export function RadarLegend() {
       <View accessible role="img" aria-label={translate('radar.legendLabel')} style={styles.scale}>
         <View style={styles.row}>
           {INTENSITY_CLASSES.map(({ name, stopCount }) => (
-            <ChartLabel key={name} isEmphasized align="center" style={{ flex: stopCount }}>
+            <ChartLabel
+              key={name}
+              isEmphasized
+              align="center"
+              style={[styles.intensity, { flex: stopCount }]}
+            >
               {translate(`radar.${name}`)}
             </ChartLabel>
           ))}

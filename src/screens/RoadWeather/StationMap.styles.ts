@@ -5,7 +5,7 @@ import { colors, radius, spacing } from '../../styles/tokens';
 export const styles = StyleSheet.create({
   map: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.surface },
   legend: {
-    maxWidth: 320,
+    maxWidth: 288,
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
