@@ -21,13 +21,14 @@ async function openManager() {
   return app;
 }
 
+/** Follow it with click(): Chromium drops a tap that comes during the fling of a fast swipe. */
 async function swipeMalagaLeft(page: Page) {
   const { y } = await getCenter(page.getByRole('button', { name: /^Málaga, Andalusia/ }));
   await dragTouch(page, { x: 340, y }, { x: 100, y });
 }
 
 async function readPillsAfterBack(page: Page) {
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab').first().waitFor();
   return page.getByRole('tab').allTextContents();
 }
@@ -38,7 +39,9 @@ test('dragging a handle reorders the pager', async () => {
   const to = await getCenter(page.getByLabel('Reorder Helsinki'));
 
   await dragTouch(page, from, { ...to, y: to.y + 20 }, HOLD_MS);
-  await page.waitForFunction(() => localStorage['kolme.places'].includes('"selectedPlaceId"'));
+  await page.waitForFunction(
+    () => JSON.parse(localStorage['kolme.places']).state.savedPlaces[0].id !== 'tampere',
+  );
 
   expect(await readPillsAfterBack(page)).toEqual(['Málaga', 'Helsinki', 'Tampere']);
   expect(problems).toEqual([]);
@@ -48,7 +51,7 @@ test('swiping a row reveals Delete, which removes the place from the pager', asy
   const { page, problems } = await openManager();
 
   await swipeMalagaLeft(page);
-  await page.getByRole('button', { name: 'Delete Málaga' }).tap();
+  await page.getByRole('button', { name: 'Delete Málaga' }).click();
   await page.getByText('Málaga deleted').waitFor();
 
   expect(await readPillsAfterBack(page)).toEqual(['Tampere', 'Helsinki']);
@@ -58,9 +61,22 @@ test('swiping a row reveals Delete, which removes the place from the pager', asy
 test('Undo returns a swiped place to its index', async () => {
   const { page } = await openManager();
   await swipeMalagaLeft(page);
-  await page.getByRole('button', { name: 'Delete Málaga' }).tap();
+  await page.getByRole('button', { name: 'Delete Málaga' }).click();
 
-  await page.getByRole('button', { name: 'Undo' }).tap();
+  await page.getByRole('button', { name: 'Undo' }).click();
 
   expect(await readPillsAfterBack(page)).toEqual(['Tampere', 'Málaga', 'Helsinki']);
+});
+
+test('a swipe with the mouse does not open the card', async () => {
+  const { page } = await openManager();
+  const { y } = await getCenter(page.getByRole('button', { name: /^Málaga, Andalusia/ }));
+
+  await page.mouse.move(340, y);
+  await page.mouse.down();
+  await page.mouse.move(100, y, { steps: 12 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Rename Málaga' }).click();
+
+  expect(await page.getByLabel('Name', { exact: true }).inputValue()).toBe('Málaga');
 });

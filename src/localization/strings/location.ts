@@ -26,7 +26,7 @@ export const location = defineStrings({
     allow: 'Salli',
     problem: {
       undetermined: 'Kolme tarvitsee luvan sijaintisi käyttöön.',
-      denied: 'Sovelluksella ei ole lupaa käyttää sijaintiasi. Likimääräinen sijainti riittää.',
+      denied: 'Sijainnin käyttö on estetty. Likimääräinen sijainti riittää.',
       off: 'Puhelimen sijainti on pois päältä.',
       timeout: 'Sijaintia ei löytynyt ajoissa. Kokeile ikkunan lähellä.',
     },
