@@ -2,6 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../services/ServicesContext';
+import { useStorageFailureStore } from '../store/createPersistedStore';
+import { hasUnreadStore } from './hasUnreadStore';
 import { shareQueryClient } from './refreshWidgets';
 import { useWidgetTimeline } from './useWidgetTimeline';
 
@@ -10,13 +12,14 @@ export function WidgetSync() {
   const { widgets } = useServices();
   const queryClient = useQueryClient();
   const timeline = useWidgetTimeline();
+  const isSuspended = useStorageFailureStore(hasUnreadStore);
 
   useEffect(() => shareQueryClient(queryClient), [queryClient]);
 
   useEffect(() => {
     // After a failure the widgets keep their previous timeline until the next change or background run.
-    if (timeline) widgets.publish(timeline).catch(() => undefined);
-  }, [widgets, timeline]);
+    if (timeline && !isSuspended) widgets.publish(timeline).catch(() => undefined);
+  }, [widgets, timeline, isSuspended]);
 
   return null;
 }

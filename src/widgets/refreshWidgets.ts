@@ -11,10 +11,12 @@ import { getForecastQueryOptions } from '../services/query/forecastQuery';
 import { queryPersister } from '../services/query/queryPersister';
 import type { Services } from '../services/Services';
 import { withTimeout } from '../services/withTimeout';
+import { useStorageFailureStore } from '../store/createPersistedStore';
 import { loadStores } from '../store/loadStores';
 import { getPagerPlaces, usePlacesStore } from '../store/placesStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
+import { hasUnreadStore } from './hasUnreadStore';
 import { resolveWidgetPlace } from './widgetPlace';
 
 const REQUEST_TIME_STORAGE_KEY = 'kolme.widgetRequestTime';
@@ -107,8 +109,8 @@ export async function refreshWidgets({
   // A running app has loaded the stores, and loading them again could revert its unsaved changes.
   if (!appQueryClient) await loadStores();
   const place = getWidgetPlace();
-  // The app has already published the invitation to add a place, and a failed read must not publish it.
-  if (!place) return;
+  // Without a place the app has already published the invitation to add one.
+  if (!place || hasUnreadStore(useStorageFailureStore.getState())) return;
 
   const forecasts = await loadForecasts(forecastSources, place);
   // The user changed the place during the requests, and the app publishes the new one.

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { TAMPERE } from '../../dev/samplePlaces';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { performAction, pressButton } from '../support/placesScreen';
+import { renderApp } from '../support/renderApp';
 
 function getSectionHeadings() {
   return screen
@@ -13,13 +14,9 @@ test('7. Reordering sections: Daily moved above Hourly in Settings is above it o
   await renderApp({ places: [TAMPERE] });
   expect(getSectionHeadings()).toEqual(['Next 48 hours', '10 days']);
 
-  await fireEvent.press(screen.getByLabelText('Settings'));
-  await advanceTime();
-  await fireEvent(screen.getByLabelText('Reorder Daily'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveUp' },
-  });
-  await fireEvent.press(screen.getByLabelText('Back'));
-  await advanceTime();
+  await pressButton('Settings');
+  await performAction('Reorder Daily', 'moveUp');
+  await pressButton('Back');
 
   expect(getSectionHeadings()).toEqual(['10 days', 'Next 48 hours']);
 });

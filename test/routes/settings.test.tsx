@@ -5,13 +5,14 @@ import { TAMPERE } from '../../dev/samplePlaces';
 import { PROVIDER_URLS } from '../../src/domain/providers';
 import { QUICK_VIEWS } from '../../src/quickViews/registry';
 import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
+import { pressButton } from '../support/placesScreen';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
 
 const getSwitch = (name: string) => screen.getByRole('switch', { name });
 
-async function pressControl(role: 'switch' | 'radio' | 'button', name: string | RegExp) {
+async function pressControl(role: 'switch' | 'radio', name: string) {
   await fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
@@ -51,7 +52,7 @@ test('a card whose quick view is switched off shows the next enabled one', async
   await renderApp({ path: '/settings/quick-views', places: [TAMPERE] });
 
   await pressControl('switch', 'Wind');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Cloudiness. Change quick view')).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ test('a hidden section leaves the card', async () => {
   await renderApp({ path: '/settings', places: [TAMPERE] });
 
   await pressControl('switch', 'Hourly');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.queryByRole('heading', { name: 'Next 48 hours' })).not.toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '10 days' })).toBeOnTheScreen();
@@ -78,7 +79,7 @@ describe('switching to °F and mph offline, with 5, 9 and 10 °C and 5 m/s cache
     await restartApp({ path: '/settings', scenario: 'offline' });
     await pressControl('radio', '°F');
     await pressControl('radio', 'mph');
-    await pressControl('button', 'Back');
+    await pressButton('Back');
   });
 
   test('converts the card and keeps its badge', () => {
@@ -88,7 +89,7 @@ describe('switching to °F and mph offline, with 5, 9 and 10 °C and 5 m/s cache
   });
 
   test('converts the comparison table and keeps its highlights', async () => {
-    await pressControl('button', 'Compare');
+    await pressButton('Compare');
 
     expect(
       screen.getAllByLabelText(/FMI: 41\.0 degrees, differs from the consensus, .* 11 miles per hour/),
@@ -100,7 +101,7 @@ describe('switching to °F and mph offline, with 5, 9 and 10 °C and 5 m/s cache
 test('choosing Finnish translates the screen at once', async () => {
   await renderApp({ path: '/settings' });
 
-  await pressControl('button', /^Language/);
+  await pressButton(/^Language/);
   await pressControl('radio', 'Suomi');
 
   expect(screen.getByRole('heading', { name: 'Kieli' })).toBeOnTheScreen();

@@ -102,6 +102,14 @@ describe('publishing', () => {
     expect(screen.getByLabelText(spokenLabel)).toBeOnTheScreen();
   });
 
+  test('a failed read of the places leaves the widgets as they are', async () => {
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Disk I/O error.'));
+
+    const { widgets } = await startApp();
+
+    expect(widgets.publish).not.toHaveBeenCalled();
+  });
+
   test('without a place the widget invites the user to add one', async () => {
     const { widgets } = await startApp({ places: [] });
 
@@ -181,6 +189,13 @@ describe('the background refresh', () => {
     await AsyncStorage.setItem(SETTINGS_STORAGE_KEY, serializeStoreState({ widgetPlaceId: HELSINKI.id }));
 
     expect((await runRefresh(HOUR_MS)).entry).toMatchObject({ title: 'Helsinki' });
+  });
+
+  test('publishes nothing when the stored settings are of a newer version', async () => {
+    await startAndCloseApp();
+    await AsyncStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify({ state: {}, version: 99 }));
+
+    expect((await runRefresh(HOUR_MS)).entry).toBeUndefined();
   });
 
   test('reuses forecasts that the app has just fetched', async () => {
