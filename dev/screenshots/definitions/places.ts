@@ -72,6 +72,8 @@ export const screenshots: Screenshot[] = [
     prepare: async (app, translate) => {
       await pressButton(app, translate('places.edit'));
       await pressButton(app, translate('places.deleteNamed', { name: 'Helsinki' }));
+      // The rows below slide up.
+      await app.page.waitForTimeout(1000);
     },
   },
   {
