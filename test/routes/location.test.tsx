@@ -6,7 +6,7 @@ import { MALAGA, TAMPERE } from '../../dev/samplePlaces';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createLocationService } from '../../src/services/device/location';
 import { usePlacesStore } from '../../src/store/placesStore';
-import { getPillLabels, pressButton } from '../support/placesScreen';
+import { getPillLabels, pressButton } from '../support/userActions';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import { readStoredEntries } from '../support/storageMock';
 

@@ -7,7 +7,7 @@ import { DAY_MS } from '../../src/domain/time';
 import { CACHE_KEY_PREFIX } from '../../src/services/query/queryPersister';
 import { PLACES_STORAGE_KEY, usePlacesStore } from '../../src/store/placesStore';
 import { createFakeGeocoder } from '../fakes/geocoderFake';
-import { getPillLabels, performAction, pressButton, searchFor } from '../support/placesScreen';
+import { getPillLabels, performAction, pressButton, searchFor } from '../support/userActions';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import { overrideStorage, readStoredEntries } from '../support/storageMock';
 

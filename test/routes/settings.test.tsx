@@ -5,7 +5,7 @@ import { TAMPERE } from '../../dev/samplePlaces';
 import { PROVIDER_URLS } from '../../src/domain/providers';
 import { QUICK_VIEWS } from '../../src/quickViews/registry';
 import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
-import { pressButton } from '../support/placesScreen';
+import { pressButton } from '../support/userActions';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));

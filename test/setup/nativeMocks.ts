@@ -37,3 +37,14 @@ jest.mock('react-native-maps', () => {
     Marker,
   };
 });
+// The pager's commands need a native view.
+jest.mock('react-native-pager-view', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  return class PagerView extends Component {
+    setPage() {}
+    setPageWithoutAnimation() {}
+    render() {
+      return createElement('PagerView', this.props);
+    }
+  };
+});

@@ -2,14 +2,6 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime } from './renderApp';
 
-/** react-native-sortables causes both: it passes web-only dependencies, and Jest's scroll view has no native tag. */
-const SORTABLE_WARNING_PATTERN = /Dependencies should only be used on the web|animatedRef is not initialized/;
-
-const printWarning = console.warn;
-jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
-  if (!SORTABLE_WARNING_PATTERN.test(String(message))) printWarning(message, ...details);
-});
-
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime();
