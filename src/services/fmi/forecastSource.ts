@@ -1,6 +1,7 @@
 import { serializeCoordinates, type Coordinates } from '../../domain/coordinates';
-import type { HourPoint } from '../../domain/forecast';
+import type { HourPoint, SourceForecast } from '../../domain/forecast';
 import { isPresent } from '../../domain/numbers';
+import { STALE_AGE_MS } from '../../domain/sourceState';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import { createHourPoint, createSourceForecast } from '../forecastPoints';
 import type { HttpClient } from '../http/HttpClient';
@@ -78,19 +79,25 @@ async function fetchProduct(
   return points;
 }
 
+/** Harmonie's 60 hours alone must not replace a cached 10-day forecast that is not stale yet. */
+function shortensRecentForecast(points: readonly HourPoint[], previous: SourceForecast | undefined): boolean {
+  if (!previous || Date.now() - previous.fetchedAt > STALE_AGE_MS) return false;
+  return (points.at(-1)?.time ?? 0) < (previous.points.at(-1)?.time ?? 0);
+}
+
 export function createFmiForecastSource(http: HttpClient): ForecastSource {
   return {
-    async fetchForecast({ coordinates }) {
+    async fetchForecast({ coordinates, previous }) {
       const results = await Promise.allSettled(
         PRODUCTS.map((product) => fetchProduct(http, product, coordinates)),
       );
       const points = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-      if (points.length > 0) return createSourceForecast(points, Date.now());
-
-      // The place is known to be outside the area only when both products say so.
       const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
-      return { fetchedAt: Date.now(), isCovered: false, points: [] };
+      // The place is known to be outside the area only when both products say so.
+      if (failure && (points.length === 0 || shortensRecentForecast(points, previous))) throw failure.reason;
+      return points.length > 0
+        ? createSourceForecast(points, Date.now())
+        : { fetchedAt: Date.now(), isCovered: false, points: [] };
     },
   };
 }

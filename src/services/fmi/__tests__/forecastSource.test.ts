@@ -100,6 +100,16 @@ test('returns Harmonie alone when the edited forecast fails', async () => {
   expect((await fetchForecast(replyValid, replyServerError)).points).toHaveLength(60);
 });
 
+test('rejects Harmonie alone while a longer forecast in the cache is not stale', async () => {
+  const previous = await fetchForecast();
+  const { http } = await startLoopbackServer(({ url }) =>
+    isHarmonieRequest(url) ? replyValid(url) : replyServerError(),
+  );
+  await expect(
+    createFmiForecastSource(http).fetchForecast({ coordinates: PRECISE_COORDINATES, previous }),
+  ).rejects.toMatchObject({ status: 500 });
+});
+
 test('returns the edited forecast alone outside the area of Harmonie', async () => {
   expect((await fetchForecast(replyOutsideArea, replyValid)).points).toHaveLength(228);
 });
