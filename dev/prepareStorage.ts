@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { MAX_PLACE_COUNT } from '../src/domain/place';
-import { CACHE_KEY_PREFIX } from '../src/services/query/queryPersister';
+import { clearCache } from '../src/services/query/pruneCache';
 import { PLACES_STORAGE_KEY } from '../src/store/placesStore';
 import { SAMPLE_PLACES } from './samplePlaces';
 import type { Scenario } from './scenarios';
@@ -25,8 +25,7 @@ async function seedPlaces(placeCount: number): Promise<void> {
 /** Places and settings are kept. Cached responses would hide a new scenario, so only `offline` keeps them. */
 export async function prepareStorage(scenario: Scenario): Promise<void> {
   if (scenario !== 'offline' && scenario !== (await AsyncStorage.getItem(SCENARIO_STORAGE_KEY))) {
-    const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX)));
+    await clearCache();
     await AsyncStorage.setItem(SCENARIO_STORAGE_KEY, scenario);
   }
   const placeCount = SAMPLE_PLACE_COUNTS[scenario];

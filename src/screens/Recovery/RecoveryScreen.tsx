@@ -4,9 +4,13 @@ import { View } from 'react-native';
 
 import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { useDeviceLocalizer } from '../../hooks/useLocalizer';
+import { clearCache } from '../../services/query/pruneCache';
 import { styles } from './RecoveryScreen.styles';
 
-/** Replaces the root layout after a render error, so it cannot use the layout's contexts. */
+/**
+ * Replaces the root layout after a render error, so it cannot use the layout's contexts.
+ * A cached response may have caused the error, so the retry starts without the cache.
+ */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
   const { translate } = useDeviceLocalizer();
   return (
@@ -15,7 +19,10 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
         icon={TriangleAlert}
         title={translate('common.crashTitle')}
         message={translate('common.crashBody')}
-        action={{ label: translate('common.retry'), onPress: () => void retry() }}
+        action={{
+          label: translate('common.retry'),
+          onPress: () => void Promise.allSettled([clearCache()]).then(retry),
+        }}
       />
     </View>
   );

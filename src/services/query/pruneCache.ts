@@ -49,3 +49,8 @@ export async function pruneCache(queryClient: QueryClient, positions: readonly s
   if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
   await removeExpiredEntries(queryHashes.filter((queryHash) => !isUnused(queryHash)));
 }
+
+export async function clearCache(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ENTRY_KEY_PREFIX)));
+}
