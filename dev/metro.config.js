@@ -9,5 +9,7 @@ const config = require('expo/metro-config').getDefaultConfig(__dirname);
 
 // The app's source and node_modules are in the parent directory.
 config.watchFolders = [require('node:path').dirname(__dirname)];
+// Writing a screenshot must not reload the app.
+config.resolver.blockList = [config.resolver.blockList, /\/screenshots\/\d+-/].flat();
 
 module.exports = config;

@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
+import { bindUnitsToNumbers } from '../../localization/bindUnitsToNumbers';
 import { colors, fonts, textVariants } from '../../styles/tokens';
 
 export interface AppTextProps extends TextProps {
@@ -15,6 +16,7 @@ export function AppText({
   color = colors.text,
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { fontSize, lineHeight, maxScale, weight: defaultWeight } = textVariants[variant];
@@ -26,6 +28,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? bindUnitsToNumbers(children) : children}
+    </Text>
   );
 }

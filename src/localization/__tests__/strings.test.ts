@@ -1,6 +1,9 @@
 import type { StringTable } from '../defineStrings';
 import * as strings from '../strings';
 
+/** Finnish names a night by both of its days, English by its evening alone. */
+const FINNISH_ONLY_PLACEHOLDER = '%{morning}';
+
 function flattenTable(table: StringTable, prefix = ''): [key: string, text: string][] {
   return Object.entries(table).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : flattenTable(value, `${prefix}${key}.`),
@@ -9,7 +12,10 @@ function flattenTable(table: StringTable, prefix = ''): [key: string, text: stri
 
 function getPlaceholdersByKey(table: StringTable) {
   return Object.fromEntries(
-    flattenTable(table).map(([key, text]) => [key, [...new Set(text.match(/%\{\w+\}/g))].sort()]),
+    flattenTable(table).map(([key, text]) => [
+      key,
+      [...new Set(text.replace(FINNISH_ONLY_PLACEHOLDER, '').match(/%\{\w+\}/g))].sort(),
+    ]),
   );
 }
 

@@ -4,7 +4,7 @@ export const providers = defineStrings({
   en: {
     creditPrefix: 'Data by',
     name: {
-      fmi: 'FMI',
+      fmi: 'Finnish Meteorological Institute',
       metno: 'MET Norway',
       openmeteo: 'Open-Meteo.com',
       cams: 'CAMS ENSEMBLE',

@@ -41,7 +41,16 @@ export const units = defineStrings({
       kilometres: { one: '%{value} kilometri', other: '%{value} kilometriä' },
       percent: { one: '%{value} prosentti', other: '%{value} prosenttia' },
     },
-    compass: { n: 'P', ne: 'KO', e: 'I', se: 'KA', s: 'E', sw: 'LO', w: 'L', nw: 'LU' },
+    compass: {
+      n: 'pohjoinen',
+      ne: 'koillinen',
+      e: 'itä',
+      se: 'kaakko',
+      s: 'etelä',
+      sw: 'lounas',
+      w: 'länsi',
+      nw: 'luode',
+    },
     origin: {
       n: 'pohjoisesta',
       ne: 'koillisesta',

@@ -1,7 +1,7 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
 import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { DetailHero } from '../frame/DetailHero';
-import { useIsNarrowLayout } from '../frame/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import type { CurveContext } from './Curve';
 import { formatOptionalValue, formatSampleTime } from './curveTexts';
 import type { CurveViewOptions } from './CurveViewOptions';

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { styles } from './DetailHero.styles';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
-/** A longer value is a word or a phrase, which would not fit at the size of a number. */
-const MAX_LARGE_VALUE_LENGTH = 7;
+/** A word or a phrase, which would not fit at the size of a number. */
+const PHRASE_PATTERN = /.{8}|[a-zäö]{5}/i;
 const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 /** Gives an empty line its height. */
 const NO_BREAK_SPACE = '\u00A0';
@@ -51,7 +51,7 @@ export function DetailHero({
         </AppText>
         <AppText
           variant="hero"
-          style={[isNarrow && styles.narrowValue, value.length > MAX_LARGE_VALUE_LENGTH && styles.phrase]}
+          style={[isNarrow && styles.narrowValue, PHRASE_PATTERN.test(value) && styles.phrase]}
           {...lineProps}
         >
           {value}

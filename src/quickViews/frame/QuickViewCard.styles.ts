@@ -4,18 +4,22 @@ import { spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  titleButton: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: { flexDirection: 'row', columnGap: spacing.sm },
+  stackedHeader: { flexDirection: 'column' },
+  titleButton: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   headlineButton: {
-    maxWidth: '100%',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 10,
+    gap: spacing.sm,
   },
+  stackedHeadlineButton: { flexGrow: 0, flexBasis: 'auto', justifyContent: 'space-between' },
   shrinking: { flexShrink: 1 },
   body: { minHeight: 142, justifyContent: 'center', marginTop: -spacing.xs },
   content: { gap: spacing.sm },
   picture: { justifyContent: 'center' },
-  footer: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+  footer: { marginTop: spacing.sm, marginBottom: -spacing.sm },
 });

@@ -12,11 +12,11 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import type { ProviderId } from '../../domain/providers';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { RemoteData } from '../../hooks/useRemoteData';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { LoadFailure } from './LoadFailure';
 import { useQuickViewContext } from './QuickViewContext';
 import { StaleNotice } from './StaleNotice';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { styles } from './QuickViewCard.styles';
 
 /** Every card's picture has this height, so that nothing moves when data arrives or the view changes. */
@@ -47,6 +47,7 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
   const { view, openPicker, openDetail } = useQuickViewContext();
   const { translate } = useLocalizer();
   const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsStackedLayout();
   const headerVariant = isNarrow ? 'label' : 'body';
   const title = translate(`${view.id}.title`);
   const openLabel = translate('quickView.openDetail', { title });
@@ -55,7 +56,7 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, isStacked && styles.stackedHeader]}>
         <Touchable
           aria-label={`${title}. ${translate('quickView.change')}`}
           onPress={openPicker}
@@ -70,12 +71,12 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
         <Touchable
           aria-label={summary ? `${summary.spokenHeadline ?? summary.headline}. ${openLabel}` : openLabel}
           onPress={openDetail}
-          style={styles.headlineButton}
+          style={[styles.headlineButton, isStacked && styles.stackedHeadlineButton]}
         >
           <AppText
             variant={headerVariant}
             weight="bold"
-            align="right"
+            align={isStacked ? undefined : 'right'}
             color={summary?.headlineColor}
             style={styles.shrinking}
           >

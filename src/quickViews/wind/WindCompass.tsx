@@ -33,7 +33,7 @@ export function WindCompass({ sample, context, size }: CurvePictureProps) {
           fontSize={13}
           fill={colors.textOnGradient}
         >
-          {context.localizer.formatCompassPoint(angleDeg)}
+          {context.localizer.formatCompassPoint(angleDeg).charAt(0).toUpperCase()}
         </Text>
       ))}
       {directionDeg === null ? (

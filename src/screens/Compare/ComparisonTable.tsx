@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ForecastDay, ForecastHour } from '../../domain/forecast';
 import type { PlaceForecast } from '../../domain/placeForecast';
+import { useTextScale } from '../../hooks/useScaledWidth';
 import { DayHeader } from './DayHeader';
 import { HourRow } from './HourRow';
 import { SourceHeader } from './SourceHeader';
@@ -28,8 +29,8 @@ interface ComparisonTableProps {
 }
 
 export function ComparisonTable({ forecast, initialDayNumber }: ComparisonTableProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const tableWidth = Math.max(width, MIN_TABLE_WIDTH * fontScale);
+  const { width } = useWindowDimensions();
+  const tableWidth = Math.max(width, MIN_TABLE_WIDTH * useTextScale());
   const { days, sources, isAgreementPending } = forecast;
   const items = useMemo(() => days.flatMap((day): TableItem[] => [day, ...day.hours]), [days]);
   const dayIndexes = useMemo(() => items.flatMap((item, index) => (isDay(item) ? [index] : [])), [items]);
