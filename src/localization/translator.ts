@@ -1,6 +1,5 @@
-import { I18n } from 'i18n-js';
-
-import { LANGUAGES, type Language } from '../domain/settings';
+import type { Language } from '../domain/settings';
+import type { StringTable } from './defineStrings';
 import * as strings from './strings';
 
 /** The dotted paths of `Table`'s strings. A `{ one, other }` table is one string, selected by `count`. */
@@ -13,12 +12,24 @@ type KeyPath<Table> = {
 export type TranslationKey = KeyPath<{ [Feature in keyof typeof strings]: (typeof strings)[Feature]['en'] }>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
-function collectStrings(language: Language) {
-  return Object.fromEntries(Object.entries(strings).map(([feature, tables]) => [feature, tables[language]]));
+const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
+
+function findTemplate(table: StringTable, key: string, count: string | number | undefined): string {
+  let entry: StringTable | string | undefined = table;
+  // English and Finnish have the same plural rule.
+  for (const name of [...key.split('.'), count === 1 ? 'one' : 'other']) {
+    if (typeof entry === 'object') entry = entry[name];
+  }
+  if (typeof entry !== 'string') throw new Error(`No string has the key ${key}.`);
+  return entry;
 }
 
-const i18n = new I18n(Object.fromEntries(LANGUAGES.map((language) => [language, collectStrings(language)])));
-
 export function createTranslator(language: Language): Translate {
-  return (key, values) => i18n.t(key, { ...values, locale: language });
+  const table: StringTable = Object.fromEntries(
+    Object.entries(strings).map(([feature, tables]) => [feature, tables[language]]),
+  );
+  return (key, values = {}) =>
+    findTemplate(table, key, values.count).replace(PLACEHOLDER_PATTERN, (placeholder, name) =>
+      String(values[name] ?? placeholder),
+    );
 }
