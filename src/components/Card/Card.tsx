@@ -11,7 +11,13 @@ interface CardProps extends ViewProps {
 
 export function Card({ variant = 'surface', style, ...viewProps }: CardProps) {
   return variant === 'main' ? (
-    <LinearGradient colors={colors.gradient} style={[styles.main, style]} {...viewProps} />
+    <LinearGradient
+      colors={colors.gradient}
+      // On iOS the gradient is a native view, and only React Native's View translates `aria-label`.
+      accessibilityLabel={viewProps['aria-label']}
+      style={[styles.main, style]}
+      {...viewProps}
+    />
   ) : (
     <View style={[styles.surface, style]} {...viewProps} />
   );
