@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 
 import { StorageFailureBanner } from '../../components/StorageFailureBanner/StorageFailureBanner';
 import { useCachePruning } from '../../hooks/useCachePruning';
@@ -6,9 +6,11 @@ import { useCurrentLocationSync } from '../../hooks/useCurrentLocationSync';
 import { colors } from '../../styles/tokens';
 import { WidgetSync } from '../../widgets/WidgetSync';
 
+/** The background also shows behind the screens during a transition. */
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
 const SCREEN_OPTIONS = {
   headerShown: false,
-  contentStyle: { backgroundColor: colors.background },
   // Only the screen edge goes back, so a horizontal drag on a chart, a map or a row stays there.
   fullScreenGestureEnabled: false,
 };
@@ -19,10 +21,10 @@ export function RootStack() {
   useCachePruning();
 
   return (
-    <>
+    <ThemeProvider value={NAVIGATION_THEME}>
       <Stack screenOptions={SCREEN_OPTIONS} />
       <WidgetSync />
       <StorageFailureBanner />
-    </>
+    </ThemeProvider>
   );
 }
