@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '../interfaces/Connectivity';
 
@@ -6,6 +7,16 @@ export function createConnectivity(): Connectivity {
   // The reachability probe would poll a Google URL.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (onChange) => NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+    subscribe(onChange) {
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+      // iOS sends no event for a change that happens while the app is in the background.
+      const resumeSubscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        resumeSubscription.remove();
+      };
+    },
   };
 }
