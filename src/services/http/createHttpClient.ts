@@ -21,7 +21,8 @@ export function createHttpClient({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: HttpClientOptions): HttpClient {
   const client = axios.create({
-    headers: { 'User-Agent': userAgent },
+    // Without `max-age=0`, the phone's HTTP cache can answer a refresh with an old response.
+    headers: { 'User-Agent': userAgent, 'Cache-Control': 'max-age=0' },
     paramsSerializer: { indexes: null },
     validateStatus: null,
     withCredentials: false,

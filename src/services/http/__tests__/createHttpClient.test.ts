@@ -9,6 +9,12 @@ test('sends the User-Agent', async () => {
   expect(requests[0].headers['user-agent']).toBe(TEST_USER_AGENT);
 });
 
+test('requires the HTTP cache of the phone to revalidate its response', async () => {
+  const { http, requests } = await startLoopbackServer(() => ({}));
+  await http.get({ url });
+  expect(requests[0].headers['cache-control']).toBe('max-age=0');
+});
+
 test('keeps special characters in a parameter as text', async () => {
   const { http, requests } = await startLoopbackServer(() => ({}));
   await http.get({ url, params: { name: 'a&count=1#ä +' } });
