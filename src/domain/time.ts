@@ -97,6 +97,11 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+/** Android can report a custom zone such as "GMT+02:00", which Hermes's Intl rejects. The fallback is UTC. */
+export function resolveDeviceTimeZone(timeZone: string | null | undefined): string {
+  return timeZone && isValidTimeZone(timeZone) ? timeZone : 'UTC';
+}
+
 /** Joins consecutive hours that satisfy `predicate` into ranges. */
 export function findHourRanges<Hour extends { time: number }>(
   hours: readonly Hour[],

@@ -9,6 +9,7 @@ import {
 import { createContext, use, useMemo } from 'react';
 
 import type { Settings } from '../domain/settings';
+import { resolveDeviceTimeZone } from '../domain/time';
 import { createLocalizer, resolveLanguage, type Localizer } from '../localization/localizer';
 import { useSettingsStore } from '../store/settingsStore';
 
@@ -27,7 +28,7 @@ export function createDeviceLocalizer(
       locales.map((locale) => locale.languageCode),
     ),
     units,
-    timeZone: timeZone ?? calendar?.timeZone ?? 'UTC',
+    timeZone: timeZone ?? resolveDeviceTimeZone(calendar?.timeZone),
     uses24HourClock: calendar?.uses24hourClock ?? true,
   });
 }

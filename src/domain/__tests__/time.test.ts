@@ -7,6 +7,7 @@ import {
   getTimeOnLocalDay,
   HOUR_MS,
   isValidTimeZone,
+  resolveDeviceTimeZone,
 } from '../time';
 
 test('the local time equals that of Intl in zones with odd offsets and transitions', () => {
@@ -46,4 +47,12 @@ test('consecutive hours join into one range', () => {
     { start: 0, end: 2 * HOUR_MS },
     { start: 3 * HOUR_MS, end: 4 * HOUR_MS },
   ]);
+});
+
+test.each([
+  ['Europe/Helsinki', 'Europe/Helsinki'],
+  ['GMT+02:00', 'UTC'],
+  [null, 'UTC'],
+])('the device time zone %s resolves to %s', (timeZone, expected) => {
+  expect(resolveDeviceTimeZone(timeZone)).toBe(expected);
 });

@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { Coordinates } from '../../domain/coordinates';
 import type { LocationAccess } from '../../domain/currentLocation';
-import { HOUR_MS, isValidTimeZone } from '../../domain/time';
+import { HOUR_MS, resolveDeviceTimeZone } from '../../domain/time';
 import type { LocationService } from '../interfaces/LocationService';
 
 function getCoordinates({ coords }: Location.LocationObject): Coordinates {
@@ -46,10 +46,7 @@ export function createLocationService(): LocationService {
         adminArea: address.region ?? '',
       };
     },
-    getTimeZone: () => {
-      const timeZone = getCalendars()[0]?.timeZone;
-      return timeZone && isValidTimeZone(timeZone) ? timeZone : 'UTC';
-    },
+    getTimeZone: () => resolveDeviceTimeZone(getCalendars()[0]?.timeZone),
     // iOS has no public link to its location switch.
     openSettings: (access) =>
       access === 'off' && Platform.OS === 'android'
