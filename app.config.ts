@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -8,10 +9,14 @@ const isDevelopment = process.env.APP_VARIANT === 'development';
 const bundleIdentifier = isDevelopment ? 'app.kolme.weather.dev' : 'app.kolme.weather';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
-if (process.env.APP_VARIANT === 'production' && !process.env.EXPO_PUBLIC_PROVIDER_CONTACT) {
-  throw new Error(
-    'EXPO_PUBLIC_PROVIDER_CONTACT must be set for APP_VARIANT=production: MET Norway requires a contact in the User-Agent.',
-  );
+/** Runs as a prebuild mod, because EAS CLI first evaluates this file without the EAS environment's variables. */
+function requireProviderContact<ModConfig>(modConfig: ModConfig): ModConfig {
+  if (process.env.APP_VARIANT === 'production' && !process.env.EXPO_PUBLIC_PROVIDER_CONTACT) {
+    throw new Error(
+      'EXPO_PUBLIC_PROVIDER_CONTACT must be set for APP_VARIANT=production: MET Norway requires a contact in the User-Agent.',
+    );
+  }
+  return modConfig;
 }
 
 /** Added by Expo's template or by a library, and not used by the app. */
@@ -117,4 +122,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidManifest(withInfoPlist(config, requireProviderContact), requireProviderContact);

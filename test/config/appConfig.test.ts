@@ -11,17 +11,21 @@ interface ManifestElement {
   $: Record<string, string>;
 }
 
-/** Runs the config plugins as `expo prebuild` does, without writing the native projects. */
-async function introspectConfig(environment: Record<string, string>) {
+async function evaluateConfig(type: 'public' | 'introspect', environment: Record<string, string>) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    [require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'],
     {
       cwd: PROJECT_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...environment },
     },
   );
-  const config = JSON.parse(stdout);
+  return JSON.parse(stdout);
+}
+
+/** Runs the config plugins as `expo prebuild` does, without writing the native projects. */
+async function introspectConfig(environment: Record<string, string>) {
+  const config = await evaluateConfig('introspect', environment);
   const { ios, android } = config._internal.modResults;
   return {
     config,
@@ -60,6 +64,12 @@ test('the production profile refuses to build without the provider contact', asy
   await expect(
     introspectConfig({ ...easConfig.build.production.env, EXPO_PUBLIC_PROVIDER_CONTACT: '' }),
   ).rejects.toThrow('EXPO_PUBLIC_PROVIDER_CONTACT must be set');
+});
+
+test('EAS CLI can read the production config before it has loaded the provider contact', async () => {
+  const environment = { ...easConfig.build.production.env, EXPO_PUBLIC_PROVIDER_CONTACT: '' };
+
+  expect(await evaluateConfig('public', environment)).toMatchObject({ slug: 'kolme' });
 });
 
 test('the two variants share no identifier, URL scheme or app group', () => {
