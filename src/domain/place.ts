@@ -1,4 +1,4 @@
-import { getDistanceKm, roundCoordinates, type Coordinates } from './coordinates';
+import { getDistanceKm, roundCoordinates, serializeCoordinates, type Coordinates } from './coordinates';
 import { DEFAULT_QUICK_VIEW_ID, type QuickViewId } from './quickViewIds';
 
 export const MAX_PLACE_COUNT = 20;
@@ -47,9 +47,9 @@ export function getAddRefusal(savedPlaces: readonly Place[], position: Coordinat
   return savedPlaces.length >= MAX_PLACE_COUNT ? { reason: 'limit' } : null;
 }
 
-/** One trimmed line, without control characters, zero-width spaces or text direction overrides. */
+/** One trimmed line, without control characters, zero-width spaces or text direction marks. */
 export function normalizeName(text: string): string {
-  return text.replace(/[\s\0-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069]+/g, ' ').trim();
+  return text.replace(/[\s\0-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]+/g, ' ').trim();
 }
 
 /** `name` must be normalized. */
@@ -58,12 +58,15 @@ export function getNameError(name: string): 'empty' | 'tooLong' | null {
   return [...name].length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
+/** The name is never empty, because such a place would fail validation at the next start. */
 export function createPlace(id: string, candidate: PlaceCandidate, now: number): Place {
   return {
     ...candidate,
     ...roundCoordinates(candidate),
     id,
-    name: [...normalizeName(candidate.name)].slice(0, MAX_NAME_LENGTH).join(''),
+    name:
+      [...normalizeName(candidate.name)].slice(0, MAX_NAME_LENGTH).join('') ||
+      serializeCoordinates(candidate),
     isCurrentLocation: id === CURRENT_LOCATION_ID,
     quickViewId: DEFAULT_QUICK_VIEW_ID,
     createdAt: new Date(now).toISOString(),

@@ -4,7 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { serializeCoordinates } from '../domain/coordinates';
 import { pruneCache } from '../services/query/pruneCache';
-import { arePlacesLoaded, getPagerPlaces, UNDO_DURATION_MS, usePlacesStore } from '../store/placesStore';
+import { hasUnreadStore } from '../store/createPersistedStore';
+import { getPagerPlaces, UNDO_DURATION_MS, usePlacesStore } from '../store/placesStore';
 
 /** Outlasts Undo, so a restored place still has its offline forecast, and keeps the start free of this work. */
 const PRUNE_DELAY_MS = UNDO_DURATION_MS + 2000;
@@ -17,7 +18,7 @@ export function useCachePruning(): void {
   useEffect(() => {
     const timer = setTimeout(() => {
       // Without the stored places every entry would look unused. The next run repeats a failed one.
-      if (arePlacesLoaded()) pruneCache(queryClient, positions).catch(() => undefined);
+      if (!hasUnreadStore()) pruneCache(queryClient, positions).catch(() => undefined);
     }, PRUNE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [queryClient, positions]);

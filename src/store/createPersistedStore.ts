@@ -1,87 +1,115 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { persist, type StorageValue } from 'zustand/middleware';
 
 import { withTimeout } from '../services/withTimeout';
 import { parseStoredValue, STORE_FORMAT_VERSION, type ParseState } from './parseStoredValue';
 
 const STORAGE_TIMEOUT_MS = 3000;
-const WRITE_RETRY_MS = 15_000;
+const RETRY_DELAY_MS = 15_000;
 
-/** In order of severity. After the first two nothing is written. */
+/** In order of severity. */
 export const STORAGE_FAILURES = ['readFailed', 'newerVersion', 'writeFailed', 'damaged'] as const;
-export type StorageFailure = (typeof STORAGE_FAILURES)[number];
+export type StorageFailure = (typeof STORAGE_FAILURES)[number] | null;
 
-/** The unresolved failure of each storage key. */
-export const useStorageFailureStore = create<Record<string, StorageFailure | null>>(() => ({}));
+/** The latest failure of each storage key. */
+export const useStorageFailureStore = create<Record<string, StorageFailure>>(() => ({}));
+
+function isUnread(failure: StorageFailure): boolean {
+  return failure === 'readFailed' || failure === 'newerVersion';
+}
+
+/** An unread store lacks a part of the user's data, so nothing may be published or deleted on its basis. */
+export function hasUnreadStore(failures = useStorageFailureStore.getState()): boolean {
+  return Object.values(failures).some(isUnread);
+}
 
 function writeText(key: string, text: string): Promise<void> {
   return withTimeout(AsyncStorage.setItem(key, text), STORAGE_TIMEOUT_MS, `Write of ${key}`);
 }
 
-/** A store that never writes over a value that it has not read, understood or backed up. */
-export function createPersistedStore<State extends object>(key: string, parseState: ParseState<State>) {
-  const defaultState = parseStoredValue(null, parseState).state;
+function writeState(key: string, state: object): Promise<void> {
+  return writeText(key, JSON.stringify({ state, version: STORE_FORMAT_VERSION }));
+}
+
+/** Backs up and repairs a damaged value. Never rejects. */
+async function readState<State extends object>(key: string, parseState: ParseState<State>) {
+  let parsed = parseStoredValue(null, parseState);
+  try {
+    const text = await withTimeout(AsyncStorage.getItem(key), STORAGE_TIMEOUT_MS, `Read of ${key}`);
+    parsed = parseStoredValue(text, parseState);
+    if (text !== null && parsed.failure === 'damaged') {
+      await writeText(`${key}.backup.${Date.now()}`, text);
+      await writeState(key, parsed.state);
+    }
+    return parsed;
+  } catch {
+    return { state: parsed.state, failure: 'readFailed' as const };
+  }
+}
+
+/**
+ * A store that never writes over a value that it has not read, understood or backed up.
+ * `mergeChanges` applies the fields that the user changed between a failed read and a successful one.
+ */
+export function createPersistedStore<State extends object>(
+  key: string,
+  parseState: ParseState<State>,
+  mergeChanges = (stored: State, changes: Partial<State>): State => ({ ...stored, ...changes }),
+) {
+  const useStore = create(() => parseStoredValue(null, parseState).state);
+  let loadedState = useStore.getState();
   let isWritable = false;
+  let activeRead: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function setFailure(failure: StorageFailure | null) {
+  const getFailure = () => useStorageFailureStore.getState()[key];
+
+  function setFailure(failure: StorageFailure) {
     useStorageFailureStore.setState({ [key]: failure });
-  }
-
-  async function readState(): Promise<State> {
-    isWritable = false;
     clearTimeout(retryTimer);
-    let state = defaultState;
-    try {
-      const text = await withTimeout(AsyncStorage.getItem(key), STORAGE_TIMEOUT_MS, `Read of ${key}`);
-      const parsed = parseStoredValue(text, parseState);
-      state = parsed.state;
-      if (text !== null && parsed.condition === 'damaged') {
-        await writeText(`${key}.backup.${Date.now()}`, text);
-        await writeText(key, JSON.stringify({ state, version: STORE_FORMAT_VERSION }));
-      }
-      isWritable = parsed.condition !== 'newerVersion';
-      setFailure(parsed.condition === 'valid' ? null : parsed.condition);
-    } catch {
-      setFailure('readFailed');
-    }
-    return state;
+    if (failure === 'readFailed' || failure === 'writeFailed') retryTimer = setTimeout(retry, RETRY_DELAY_MS);
   }
 
-  async function writeValue(value: StorageValue<State>): Promise<void> {
+  function getChangedFields(): Partial<State> {
+    const state = useStore.getState();
+    const changes: Partial<State> = {};
+    for (const name in state) if (state[name] !== loadedState[name]) changes[name] = state[name];
+    return changes;
+  }
+
+  async function applyStoredState(isRetry: boolean): Promise<void> {
+    isWritable = false;
+    const { state, failure } = await readState(key, parseState);
+    if (!isRetry || failure !== 'readFailed') {
+      useStore.setState(isRetry ? mergeChanges(state, getChangedFields()) : state, true);
+      loadedState = state;
+    }
+    isWritable = !isUnread(failure);
+    setFailure(failure);
+    if (isRetry) await save();
+  }
+
+  /** Concurrent calls share one read: the app and the background task can start together. */
+  function startRead(isRetry: boolean): Promise<void> {
+    activeRead ??= applyStoredState(isRetry).finally(() => (activeRead = null));
+    return activeRead;
+  }
+
+  async function save(): Promise<void> {
     if (!isWritable) return;
     try {
-      await writeText(key, JSON.stringify(value));
-      if (useStorageFailureStore.getState()[key] === 'writeFailed') setFailure(null);
+      await writeState(key, useStore.getState());
+      if (getFailure() === 'writeFailed') setFailure(null);
     } catch {
       setFailure('writeFailed');
-      clearTimeout(retryTimer);
-      retryTimer = setTimeout(saveState, WRITE_RETRY_MS);
     }
   }
 
-  function saveState(): Promise<void> {
-    return writeValue({ state: useStore.getState(), version: STORE_FORMAT_VERSION });
+  async function retry(): Promise<void> {
+    if (getFailure() === 'readFailed') await startRead(true);
+    else if (getFailure() === 'writeFailed') await save();
   }
 
-  const useStore = create<State>()(
-    persist(() => defaultState, {
-      name: key,
-      version: STORE_FORMAT_VERSION,
-      skipHydration: true,
-      storage: {
-        getItem: async () => ({ state: await readState(), version: STORE_FORMAT_VERSION }),
-        setItem: (_key, value) => writeValue(value),
-        removeItem: () => AsyncStorage.removeItem(key),
-      },
-    }),
-  );
-
-  return {
-    useStore,
-    saveState,
-    /** False until the stored value has been read and is of a known version. */
-    isLoaded: () => isWritable,
-  };
+  useStore.subscribe(save);
+  return { useStore, load: () => startRead(false), retry };
 }

@@ -27,11 +27,11 @@ const placeSchema = object({
   lat: number().required().min(-90).max(90),
   lon: number().required().min(-180).max(180),
   timeZone: string().required().test(isValidTimeZone),
-  countryCode: mixed(),
-  countryName: mixed(),
-  adminArea: mixed(),
-  quickViewId: mixed(),
-  createdAt: mixed(),
+  countryCode: mixed().nullable(),
+  countryName: mixed().nullable(),
+  adminArea: mixed().nullable(),
+  quickViewId: mixed().nullable(),
+  createdAt: mixed().nullable(),
 }).required();
 const textSchema = string().defined();
 const quickViewIdSchema = string().required().oneOf(QUICK_VIEW_IDS);

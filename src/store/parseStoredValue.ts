@@ -17,7 +17,7 @@ export type ParseState<State> = (fields: StoredFields, validateField: ValidateFi
 interface ParsedValue<State> {
   state: State;
   /** `damaged`: `state` lacks a part of the stored value. */
-  condition: 'valid' | 'damaged' | 'newerVersion';
+  failure: 'damaged' | 'newerVersion' | null;
 }
 
 const envelopeSchema = object({ version: number().integer().min(1).required(), state: object() }).required();
@@ -45,9 +45,9 @@ export function parseStoredValue<State>(
 
   const envelope = text === null ? { version: STORE_FORMAT_VERSION, state: {} } : parseJson(text);
   if (!envelopeSchema.isValidSync(envelope, { strict: true })) {
-    return { state: parseState({}, validateField), condition: 'damaged' };
+    return { state: parseState({}, validateField), failure: 'damaged' };
   }
   const state = parseState(envelope.state ?? {}, validateField);
-  if (envelope.version > STORE_FORMAT_VERSION) return { state, condition: 'newerVersion' };
-  return { state, condition: isDamaged ? 'damaged' : 'valid' };
+  if (envelope.version > STORE_FORMAT_VERSION) return { state, failure: 'newerVersion' };
+  return { state, failure: isDamaged ? 'damaged' : null };
 }

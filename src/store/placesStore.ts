@@ -1,5 +1,6 @@
 import {
   createPlace,
+  findDuplicate,
   getAddRefusal,
   type AddRefusal,
   type Place,
@@ -9,18 +10,24 @@ import { createPersistedStore } from './createPersistedStore';
 import { parsePlacesState, repairSelection, type PlacesState } from './parsePlacesState';
 import { updateSettings, useSettingsStore } from './settingsStore';
 
-export { getPagerPlaces, type PlacesState } from './parsePlacesState';
+export { getPagerPlaces } from './parsePlacesState';
 
 export const PLACES_STORAGE_KEY = 'kolme.places';
 
 /** How long the user can undo a deletion. */
 export const UNDO_DURATION_MS = 8000;
 
+/** Keeps the stored and the new places, even beyond MAX_PLACE_COUNT. */
+function mergeChanges(stored: PlacesState, changes: Partial<PlacesState>): PlacesState {
+  const newPlaces = (changes.savedPlaces ?? []).filter((place) => !findDuplicate(stored.savedPlaces, place));
+  return repairSelection({ ...stored, ...changes, savedPlaces: [...stored.savedPlaces, ...newPlaces] });
+}
+
 export const {
   useStore: usePlacesStore,
-  saveState: savePlaces,
-  isLoaded: arePlacesLoaded,
-} = createPersistedStore(PLACES_STORAGE_KEY, parsePlacesState);
+  load: loadPlaces,
+  retry: retryPlaces,
+} = createPersistedStore(PLACES_STORAGE_KEY, parsePlacesState, mergeChanges);
 
 /** Every change goes through this function, so that `selectedPlaceId` always names a place. */
 export function updatePlaces(changes: Partial<PlacesState>): void {
@@ -55,23 +62,15 @@ export function reorderPlaces(placeIds: readonly string[]): void {
   updatePlaces({ savedPlaces: savedPlaces.sort((left, right) => getIndex(left) - getIndex(right)) });
 }
 
-/** Returns null after inserting `place` at `index`, by default at the end. */
-export function insertPlace(place: Place, index = Infinity): AddRefusal | null {
-  const { savedPlaces } = usePlacesStore.getState();
-  const refusal = getAddRefusal(savedPlaces, place);
-  if (!refusal) {
-    updatePlaces({ savedPlaces: [...savedPlaces.slice(0, index), place, ...savedPlaces.slice(index)] });
-  }
-  return refusal;
-}
-
 /** Returns null after saving and selecting `candidate`. */
 export function addPlace(candidate: PlaceCandidate): AddRefusal | null {
+  const { savedPlaces } = usePlacesStore.getState();
+  const refusal = getAddRefusal(savedPlaces, candidate);
+  if (refusal) return refusal;
   const now = Date.now();
   const id = `${now.toString(36)}-${Math.random().toString(36).slice(2, 8)}`;
-  const refusal = insertPlace(createPlace(id, candidate, now));
-  if (!refusal) selectPlace(id);
-  return refusal;
+  updatePlaces({ savedPlaces: [...savedPlaces, createPlace(id, candidate, now)], selectedPlaceId: id });
+  return null;
 }
 
 /** The pager and the widget fall back to the first place. Returns the function that undoes the deletion. */
@@ -83,7 +82,9 @@ export function deletePlace(place: Place): () => void {
   if (isWidgetPlace) updateSettings({ widgetPlaceId: null });
 
   return () => {
-    if (insertPlace(place, index)) return;
+    const places = usePlacesStore.getState().savedPlaces;
+    if (index < 0 || findDuplicate(places, place)) return;
+    updatePlaces({ savedPlaces: [...places.slice(0, index), place, ...places.slice(index)] });
     if (selectedPlaceId === place.id) selectPlace(place.id);
     if (isWidgetPlace) updateSettings({ widgetPlaceId: place.id });
   };

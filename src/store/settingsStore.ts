@@ -41,10 +41,11 @@ function parseSettings(fields: StoredFields, validateField: ValidateField): Sett
   };
 }
 
-export const { useStore: useSettingsStore, saveState: saveSettings } = createPersistedStore(
-  SETTINGS_STORAGE_KEY,
-  parseSettings,
-);
+export const {
+  useStore: useSettingsStore,
+  load: loadSettings,
+  retry: retrySettings,
+} = createPersistedStore(SETTINGS_STORAGE_KEY, parseSettings);
 
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);

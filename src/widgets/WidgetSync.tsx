@@ -2,8 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../services/ServicesContext';
-import { useStorageFailureStore } from '../store/createPersistedStore';
-import { hasUnreadStore } from './hasUnreadStore';
+import { hasUnreadStore, useStorageFailureStore } from '../store/createPersistedStore';
 import { shareQueryClient } from './refreshWidgets';
 import { useWidgetTimeline } from './useWidgetTimeline';
 

@@ -11,12 +11,11 @@ import { getForecastQueryOptions } from '../services/query/forecastQuery';
 import { queryPersister } from '../services/query/queryPersister';
 import type { Services } from '../services/Services';
 import { withTimeout } from '../services/withTimeout';
-import { useStorageFailureStore } from '../store/createPersistedStore';
+import { hasUnreadStore } from '../store/createPersistedStore';
 import { loadStores } from '../store/loadStores';
 import { getPagerPlaces, usePlacesStore } from '../store/placesStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
-import { hasUnreadStore } from './hasUnreadStore';
 import { resolveWidgetPlace } from './widgetPlace';
 
 const REQUEST_TIME_STORAGE_KEY = 'kolme.widgetRequestTime';
@@ -110,7 +109,7 @@ export async function refreshWidgets({
   if (!appQueryClient) await loadStores();
   const place = getWidgetPlace();
   // Without a place the app has already published the invitation to add one.
-  if (!place || hasUnreadStore(useStorageFailureStore.getState())) return;
+  if (!place || hasUnreadStore()) return;
 
   const forecasts = await loadForecasts(forecastSources, place);
   // The user changed the place during the requests, and the app publishes the new one.

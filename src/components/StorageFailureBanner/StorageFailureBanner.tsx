@@ -1,9 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { STORAGE_FAILURES, useStorageFailureStore } from '../../store/createPersistedStore';
+import {
+  STORAGE_FAILURES,
+  useStorageFailureStore,
+  type StorageFailure,
+} from '../../store/createPersistedStore';
 import { retryStorage } from '../../store/loadStores';
 import { spacing } from '../../styles/tokens';
 import { Banner } from '../Banner/Banner';
@@ -13,19 +18,20 @@ import { styles } from './StorageFailureBanner.styles';
 export function StorageFailureBanner() {
   const { translate } = useLocalizer();
   const { bottom } = useSafeAreaInsets();
-  const failuresByKey = useStorageFailureStore();
-  const failure = STORAGE_FAILURES.find((kind) => Object.values(failuresByKey).includes(kind));
+  const failures = Object.values(useStorageFailureStore());
+  const [dismissedFailures, setDismissedFailures] = useState<StorageFailure[]>([]);
+  const failure = STORAGE_FAILURES.find(
+    (kind) => failures.includes(kind) && !dismissedFailures.includes(kind),
+  );
   if (!failure) return null;
-
-  function dismissFailure() {
-    const otherFailures = Object.entries(failuresByKey).filter(([, kind]) => kind !== failure);
-    useStorageFailureStore.setState(Object.fromEntries(otherFailures), true);
-  }
 
   const action =
     failure === 'readFailed' || failure === 'writeFailed'
       ? { label: translate('common.retry'), onPress: () => void retryStorage() }
-      : { label: translate('common.close'), onPress: dismissFailure };
+      : {
+          label: translate('common.close'),
+          onPress: () => setDismissedFailures([...dismissedFailures, failure]),
+        };
   return (
     <View style={[styles.container, { paddingBottom: bottom + spacing.sm }]}>
       <Banner icon={TriangleAlert} message={translate(`storage.${failure}`)} action={action} />

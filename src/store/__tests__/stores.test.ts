@@ -3,10 +3,18 @@ import fc from 'fast-check';
 
 import { HELSINKI, MALAGA, OSLO, TAMPERE } from '../../../dev/samplePlaces';
 import { serializeStoreState } from '../../../dev/serializeStoreState';
-import { overrideStorage, readStoredEntries } from '../../../test/support/storageMock';
+import {
+  getFailure,
+  getNames,
+  loadPlaces,
+  loadSettings,
+  loadText,
+  readBackups,
+  TAMPERE_TEXT,
+} from '../../../test/support/storedState';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { useStorageFailureStore } from '../createPersistedStore';
-import { loadStores, retryStorage } from '../loadStores';
+import { loadStores } from '../loadStores';
 import { addPlace, deletePlace, PLACES_STORAGE_KEY, reorderPlaces, usePlacesStore } from '../placesStore';
 import { SETTINGS_STORAGE_KEY, updateSettings, useSettingsStore } from '../settingsStore';
 import formatVersion1 from './formatVersion1.json';
@@ -15,31 +23,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const TAMPERE_TEXT = serializeStoreState({ savedPlaces: [TAMPERE] });
-
 beforeEach(async () => {
   jest.useFakeTimers();
   await AsyncStorage.clear();
 });
-
-async function loadText(text: string, key = PLACES_STORAGE_KEY) {
-  await AsyncStorage.setItem(key, text);
-  const load = loadStores();
-  await jest.advanceTimersByTimeAsync(5000);
-  await load;
-}
-
-const loadPlaces = (state: object) => loadText(serializeStoreState(state));
-const loadSettings = (state: object) => loadText(serializeStoreState(state), SETTINGS_STORAGE_KEY);
-const getNames = () => usePlacesStore.getState().savedPlaces.map(({ name }) => name);
-const getFailure = (key = PLACES_STORAGE_KEY) => useStorageFailureStore.getState()[key];
-const readBackups = async () => (await readStoredEntries('.backup.')).map(([, text]) => text);
-
-async function readStoredPlaces() {
-  await jest.advanceTimersByTimeAsync(0);
-  const [[, text]] = await AsyncStorage.multiGet([PLACES_STORAGE_KEY]);
-  return text;
-}
 
 describe('loading', () => {
   test('format version 1 loads unchanged', async () => {
@@ -93,6 +80,30 @@ describe('loading', () => {
     expect(usePlacesStore.getState().savedPlaces).toEqual([TAMPERE]);
   });
 
+  test('a place with a null region is kept', async () => {
+    await loadPlaces({ savedPlaces: [{ ...TAMPERE, adminArea: null }] });
+
+    expect(getNames()).toEqual(['Tampere']);
+  });
+
+  test('a search result with a blank name survives a restart', async () => {
+    await loadStores();
+    addPlace({ ...OSLO, name: ' ' });
+
+    await loadStores();
+
+    expect(getNames()).toEqual(['59.9127,10.7461']);
+  });
+
+  test('the first of two concurrent loads does not resolve before the places are in memory', async () => {
+    await loadPlaces({});
+    await AsyncStorage.setItem(PLACES_STORAGE_KEY, TAMPERE_TEXT);
+
+    const [names] = await Promise.all([loadStores().then(getNames), loadStores()]);
+
+    expect(names).toEqual(['Tampere']);
+  });
+
   test.each([TAMPERE_TEXT.slice(0, 80), 'null', '[]', '{"state":7,"version":1}'])(
     'the corrupt value %s is backed up and reported',
     async (text) => {
@@ -128,78 +139,6 @@ describe('loading', () => {
   });
 });
 
-describe('the stored value is not overwritten', () => {
-  test.each([
-    ['a failed read', undefined],
-    ['a read that never answers', () => new Promise<never>(() => undefined)],
-  ])('after %s', async (_, implementation) => {
-    overrideStorage('getItem', PLACES_STORAGE_KEY, implementation);
-    await loadText(TAMPERE_TEXT);
-
-    addPlace(OSLO);
-
-    expect(await readStoredPlaces()).toBe(TAMPERE_TEXT);
-    expect(getFailure()).toBe('readFailed');
-  });
-
-  test('while it is loading', async () => {
-    await loadText(TAMPERE_TEXT);
-    const load = loadStores();
-
-    addPlace(OSLO);
-    await load;
-
-    expect(await readStoredPlaces()).toBe(TAMPERE_TEXT);
-  });
-
-  test('when its backup fails', async () => {
-    overrideStorage('setItem', `${PLACES_STORAGE_KEY}.backup`);
-    await loadText('corrupt');
-
-    addPlace(OSLO);
-
-    expect(await readStoredPlaces()).toBe('corrupt');
-  });
-
-  test('when it is of a newer version', async () => {
-    const text = JSON.stringify({ state: { savedPlaces: [TAMPERE], folders: [] }, version: 2 });
-    await loadText(text);
-
-    addPlace(OSLO);
-
-    expect(await readStoredPlaces()).toBe(text);
-    expect(getFailure()).toBe('newerVersion');
-  });
-});
-
-describe('retrying', () => {
-  test('a repeated read keeps the places that were added meanwhile', async () => {
-    const restoreReads = overrideStorage('getItem', PLACES_STORAGE_KEY);
-    await loadText(TAMPERE_TEXT);
-    addPlace(OSLO);
-    await retryStorage();
-    restoreReads();
-
-    await retryStorage();
-    await loadStores();
-
-    expect(getNames()).toEqual(['Tampere', 'Oslo']);
-  });
-
-  test('a failed write is repeated automatically', async () => {
-    await loadText(TAMPERE_TEXT);
-    const restoreWrites = overrideStorage('setItem', PLACES_STORAGE_KEY);
-    addPlace(OSLO);
-    await jest.advanceTimersByTimeAsync(20_000);
-    restoreWrites();
-
-    await jest.advanceTimersByTimeAsync(15_000);
-
-    expect(await readStoredPlaces()).toContain('Oslo');
-    expect(getFailure()).toBeNull();
-  });
-});
-
 describe('editing', () => {
   beforeEach(async () => {
     await loadPlaces({ savedPlaces: [TAMPERE, MALAGA, OSLO], selectedPlaceId: MALAGA.id });
@@ -221,6 +160,14 @@ describe('editing', () => {
     expect(getNames()).toEqual(['Tampere', 'Málaga', 'Oslo']);
     expect(usePlacesStore.getState().selectedPlaceId).toBe(MALAGA.id);
     expect(useSettingsStore.getState().widgetPlaceId).toBe(MALAGA.id);
+  });
+
+  test('undoing a repeated deletion restores the place once, at its index', () => {
+    const undoFunctions = [deletePlace(TAMPERE), deletePlace(TAMPERE)];
+
+    for (const undoDeletion of undoFunctions.reverse()) undoDeletion();
+
+    expect(getNames()).toEqual(['Tampere', 'Málaga', 'Oslo']);
   });
 
   test('an outdated order neither drops nor revives a place', () => {
