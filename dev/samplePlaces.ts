@@ -1,8 +1,7 @@
-import type { Place } from '../src/domain/place';
+import type { Place, PlaceCandidate } from '../src/domain/place';
 import { DEFAULT_QUICK_VIEW_ID } from '../src/domain/quickViewIds';
 
-function createPlace(
-  id: string,
+export function createCandidate(
   name: string,
   lat: number,
   lon: number,
@@ -10,16 +9,14 @@ function createPlace(
   countryCode = 'FI',
   countryName = 'Finland',
   timeZone = 'Europe/Helsinki',
-): Place {
+): PlaceCandidate {
+  return { name, lat, lon, adminArea, countryCode, countryName, timeZone };
+}
+
+function createPlace(id: string, ...fields: Parameters<typeof createCandidate>): Place {
   return {
+    ...createCandidate(...fields),
     id,
-    name,
-    lat,
-    lon,
-    adminArea,
-    countryCode,
-    countryName,
-    timeZone,
     isCurrentLocation: false,
     quickViewId: DEFAULT_QUICK_VIEW_ID,
     createdAt: '2026-09-01T00:00:00.000Z',

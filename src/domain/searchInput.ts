@@ -15,6 +15,12 @@ const ANGLE = `([+-]?${NUMBER})(?: ?°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?
 const ANGLE_GROUP_COUNT = 4;
 const ANGLE_PAIR_PATTERN = new RegExp(`^${ANGLE}[ ,;/]+${ANGLE}$`);
 const SINGLE_NUMBER_PATTERN = new RegExp(`^[+-]?${NUMBER}$`);
+/** "59 46.8 N 21 22.2 E": a phone keyboard hides the degree and minute signs. */
+const UNMARKED_MINUTES_PATTERN = new RegExp(
+  `^(\\d+)[° ]+(${NUMBER}) ?([NS])[ ,]+(\\d+)[° ]+(${NUMBER}) ?([EW])$`,
+);
+/** The first position in a link from Google Maps, Apple Maps or OpenStreetMap, or in a geo URI. */
+const MAP_LINK_PATTERN = /^(?:https?|geo)\b.*?[:@=/](-?\d+\.\d+)(?:,|%2C|\/)(-?\d+\.\d+)/i;
 
 /** Replaces typographic signs with ASCII ones and puts each hemisphere letter after its angle. */
 function normalizeNotation(text: string): string {
@@ -27,6 +33,7 @@ function normalizeNotation(text: string): string {
     .replace(/[″”“]|''/g, '"')
     .replace(/^([NSEW]) ?(.+?)[ ,;/]*([NSEW]) ?(.+)$/, '$2$1 $4$3')
     .replace(/([NSEW])(?=\d)/, '$1 ')
+    .replace(UNMARKED_MINUTES_PATTERN, "$1°$2'$3 $4°$5'$6")
     .trim();
 }
 
@@ -66,7 +73,7 @@ function parseCoordinates(text: string): SearchInput | null {
 
 /** Classifies the text of the search field. */
 export function parseSearchInput(text: string): SearchInput {
-  const query = normalizeName(text);
+  const query = MAP_LINK_PATTERN.exec(text.trim())?.slice(1).join(' ') ?? normalizeName(text);
   const nameError = getNameError(query);
   if (nameError) return { kind: nameError };
   if (query.length < MIN_QUERY_LENGTH) return { kind: 'tooShort' };

@@ -22,6 +22,13 @@ test.each([
   ["-0°30' 10°", -0.5, 10],
   ['61.497812, 23.761034', 61.4978, 23.761],
   ['-90 180', -90, 180],
+  ['\u200e59.78, \u200e21.37', 59.78, 21.37],
+  ['59 46.8 N 21 22.2 E', 59.78, 21.37],
+  ['N 59°46,8 E 21°22,2', 59.78, 21.37],
+  ['https://www.google.com/maps/place/Ut%C3%B6/@59.7800123,21.3700456,14.5z/data=!3m1!4b1', 59.78, 21.37],
+  ['https://maps.apple.com/?ll=-33.87%2C-70.5&q=Pin', -33.87, -70.5],
+  ['https://www.openstreetmap.org/#map=12/59.78/21.37', 59.78, 21.37],
+  ['geo:59.78,21.37?z=12', 59.78, 21.37],
 ])('%s is read as %d, %d', (text, lat, lon) => {
   expect(parseSearchInput(text)).toEqual({ kind: 'coordinates', coordinates: { lat, lon } });
 });
@@ -48,6 +55,10 @@ test.each([
   ['a'.repeat(61), 'tooLong'],
 ])('%j is %s', (text, kind) => {
   expect(parseSearchInput(text).kind).toBe(kind);
+});
+
+test('5,000 digits are too long', () => {
+  expect(parseSearchInput('1'.repeat(5000)).kind).toBe('tooLong');
 });
 
 test('no text gives coordinates outside the globe', () => {

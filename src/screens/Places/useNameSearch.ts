@@ -5,6 +5,7 @@ import type { PlaceCandidate } from '../../domain/place';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../services/ServicesContext';
+import { searchByName } from './searchByName';
 
 const DEBOUNCE_MS = 300;
 
@@ -27,7 +28,7 @@ export function useNameSearch(query: string): NameSearch {
 
   const { data, isError, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: ['search', language, debouncedQuery.toLowerCase()],
-    queryFn: ({ signal }) => geocoder.searchPlaces(debouncedQuery, language, signal),
+    queryFn: ({ signal }) => searchByName(geocoder, debouncedQuery, language, signal),
     enabled: debouncedQuery !== '',
     // Search text is never stored on the phone.
     persister: undefined,
