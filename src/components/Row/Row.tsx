@@ -39,7 +39,7 @@ export function Row({
       {leading}
       <View style={styles.titles}>
         <AppText weight="medium">{title}</AppText>
-        {subtitle !== undefined && (
+        {!!subtitle && (
           <AppText variant="footnote" color={colors.textSecondary}>
             {subtitle}
           </AppText>

@@ -13,22 +13,20 @@ interface RowGroupProps {
   children: ReactNode;
 }
 
+export function GroupTitle({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="caption" weight="bold" color={colors.textSecondary} style={styles.title}>
+      {title}
+    </AppText>
+  );
+}
+
 /** A card of rows with dividers between them. */
 export function RowGroup({ title, note, children }: RowGroupProps) {
   const rows = Children.toArray(children);
   return (
     <View style={styles.group}>
-      {title !== undefined && (
-        <AppText
-          role="heading"
-          variant="caption"
-          weight="bold"
-          color={colors.textSecondary}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <GroupTitle title={title} />}
       <Card style={styles.card}>
         {Children.map(rows, (row, rowIndex) => (
           <View style={rowIndex > 0 && styles.divided}>{row}</View>

@@ -19,14 +19,21 @@ export const about = defineStrings({
       summary: 'No account, no ads, no analytics. Your list of places and your settings stay on this phone.',
       coordinates: {
         title: 'Coordinates',
-        body: 'Sent to the providers below to get the weather, and in the background for the widget’s place. Your own location is rounded to about 1 km.',
+        body: 'Sent to FMI, MET Norway and Open-Meteo to get the weather. FMI and Open-Meteo also get the widget’s place in the background. Your own location is rounded to about 1 km.',
       },
-      search: { title: 'Search text', body: 'Sent to Open-Meteo as you type.' },
+      roads: {
+        title: 'Road stations',
+        body: 'Fintraffic sees which stations and cameras near your places are loaded.',
+      },
+      search: { title: 'Search text', body: 'Sent to Open-Meteo as you type, with the app’s language.' },
       maps: {
         title: 'Maps and place names',
         body: 'Apple or Google receives the map area you view, and a position when your phone looks up its name.',
       },
-      address: { title: 'IP address', body: 'Seen by every service that your phone contacts.' },
+      address: {
+        title: 'IP address',
+        body: 'Seen by every service that Kolme contacts, along with the app’s name and version.',
+      },
     },
     providers: 'Data sources',
     licences: 'Licences',
@@ -55,14 +62,24 @@ export const about = defineStrings({
         'Ei tiliä, mainoksia eikä analytiikkaa. Paikkalistasi ja asetuksesi pysyvät tässä puhelimessa.',
       coordinates: {
         title: 'Koordinaatit',
-        body: 'Lähetetään alla oleville palveluille sään hakemista varten, widgetin paikasta myös taustalla. Oma sijaintisi pyöristetään noin kilometrin tarkkuuteen.',
+        body: 'Lähetetään Ilmatieteen laitokselle, MET Norwaylle ja Open-Meteolle sään hakemista varten. Ilmatieteen laitos ja Open-Meteo saavat widgetin paikan myös taustalla. Oma sijaintisi pyöristetään noin kilometrin tarkkuuteen.',
       },
-      search: { title: 'Hakusanat', body: 'Lähetetään Open-Meteolle, kun kirjoitat.' },
+      roads: {
+        title: 'Tiesääasemat',
+        body: 'Fintraffic näkee, mitä paikkojesi lähellä olevia asemia ja kameroita ladataan.',
+      },
+      search: {
+        title: 'Hakusanat',
+        body: 'Lähetetään Open-Meteolle sitä mukaa kuin kirjoitat. Mukana kulkee sovelluksen kieli.',
+      },
       maps: {
         title: 'Kartat ja paikannimet',
         body: 'Apple tai Google saa tietää katsomasi kartta-alueen sekä sijainnin, jolle puhelin hakee nimen.',
       },
-      address: { title: 'IP-osoite', body: 'Näkyy jokaiselle palvelulle, johon puhelin ottaa yhteyttä.' },
+      address: {
+        title: 'IP-osoite',
+        body: 'Näkyy sovelluksen nimen ja version kanssa jokaiselle palvelulle, johon Kolme ottaa yhteyttä.',
+      },
     },
     providers: 'Tietolähteet',
     licences: 'Lisenssit',

@@ -9,8 +9,6 @@ export const widgets = defineStrings({
     stale: 'Outdated · %{time}',
     title: 'Widget',
     place: 'Widget place',
-    currentLocation: 'Current location',
-    addPlace: 'Add place',
     lockScreen: 'Lock Screen',
     guide: {
       title: 'How to add a widget',
@@ -35,8 +33,6 @@ export const widgets = defineStrings({
     stale: 'Vanhentunut · %{time}',
     title: 'Widget',
     place: 'Widgetin paikka',
-    currentLocation: 'Nykyinen sijainti',
-    addPlace: 'Lisää paikka',
     lockScreen: 'Lukittu näyttö',
     guide: {
       title: 'Näin lisäät widgetin',

@@ -1,13 +1,17 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText/AppText';
+import { Banner } from '../../components/Banner/Banner';
 import { LocationHint } from '../../components/LocationHint/LocationHint';
+import { GroupTitle } from '../../components/RowGroup/RowGroup';
 import { SortableList } from '../../components/SortableList/SortableList';
 import type { Place } from '../../domain/place';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { deletePlace, reorderPlaces, usePlacesStore } from '../../store/placesStore';
 import { colors, spacing } from '../../styles/tokens';
@@ -26,11 +30,13 @@ export function PlaceList({ isEditing }: { isEditing: boolean }) {
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const savedPlaces = usePlacesStore((state) => state.savedPlaces);
   const [renamedPlace, setRenamedPlace] = useState<Place | null>(null);
-  const [deletion, setDeletion] = useState<Deletion | null>(null);
+  // Latest first. A double tap can delete the row that slides under the finger, so each one can be undone.
+  const [deletions, setDeletions] = useState<Deletion[]>([]);
+  const isOnline = useIsOnline();
 
   function deleteWithUndo(place: Place) {
     const message = translate('places.deleted', { name: place.name });
-    setDeletion({ message, undo: deletePlace(place) });
+    setDeletions([{ message, undo: deletePlace(place) }, ...deletions]);
     AccessibilityInfo.announceForAccessibility(message);
   }
 
@@ -53,15 +59,8 @@ export function PlaceList({ isEditing }: { isEditing: boolean }) {
           />
         ) : (
           <>
-            <AppText
-              role="heading"
-              variant="caption"
-              weight="bold"
-              color={colors.textSecondary}
-              style={styles.caption}
-            >
-              {translate('places.saved')}
-            </AppText>
+            {!isOnline && <Banner icon={WifiOff} message={translate('places.offline')} />}
+            <GroupTitle title={translate('places.saved')} />
             <SortableList
               items={savedPlaces}
               getKey={({ id }) => id}
@@ -86,7 +85,7 @@ export function PlaceList({ isEditing }: { isEditing: boolean }) {
           </>
         )}
       </Animated.ScrollView>
-      {deletion && <UndoBar deletion={deletion} onClose={() => setDeletion(null)} />}
+      <UndoBar deletions={deletions} onChange={setDeletions} />
       {renamedPlace && <RenameDialog place={renamedPlace} onClose={() => setRenamedPlace(null)} />}
     </>
   );

@@ -9,7 +9,7 @@ import type { Place } from '../../domain/place';
 import { useDeviceLocalizer, useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { usePlaceForecast } from '../../hooks/usePlaceForecast';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
 import { describeWeather } from './describePlace';
@@ -29,13 +29,16 @@ interface PlaceSummaryProps {
 export function PlaceSummary({ place, description, showsWeather, actions, onPress }: PlaceSummaryProps) {
   const localizer = useLocalizer();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   const now = useNow();
   const placeTime = useDeviceLocalizer(place.timeZone).formatTime(now);
   const localTime = placeTime === localizer.formatTime(now) ? '' : placeTime;
   const forecast = usePlaceForecast(place, 1);
   const [hour] = forecast.hours;
 
-  const subtitle = [description, localTime].filter(Boolean).join(' · ');
+  const subtitle = [description, localTime]
+    .filter(Boolean)
+    .join(isNarrow && showsWeather && !isStacked ? '\n' : ' · ');
   const spokenParts = [
     place.name,
     description,

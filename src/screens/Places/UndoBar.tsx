@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,21 +14,30 @@ export interface Deletion {
   undo: () => void;
 }
 
-/** Closes after UNDO_DURATION_MS. A new `deletion` restarts that time. */
-export function UndoBar({ deletion, onClose }: { deletion: Deletion; onClose: () => void }) {
+interface UndoBarProps {
+  /** Latest first. */
+  deletions: Deletion[];
+  onChange: (deletions: Deletion[]) => void;
+}
+
+/** Offers the latest deletion, then the one before it. Closes UNDO_DURATION_MS after the last change. */
+export function UndoBar({ deletions, onChange }: UndoBarProps) {
   const { translate } = useLocalizer();
   const { bottom } = useSafeAreaInsets();
-  const onTimeout = useEffectEvent(onClose);
+  const [deletion] = deletions;
 
   useEffect(() => {
-    const timer = setTimeout(() => onTimeout(), UNDO_DURATION_MS);
+    if (!deletion) return;
+    const timer = setTimeout(() => onChange([]), UNDO_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [deletion]);
+  }, [deletion, onChange]);
 
-  function undoDeletion() {
+  if (!deletion) return null;
+
+  const undoDeletion = () => {
     deletion.undo();
-    onClose();
-  }
+    onChange(deletions.slice(1));
+  };
 
   return (
     <Animated.View

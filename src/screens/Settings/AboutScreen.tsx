@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import Car from 'lucide-react-native/icons/car';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -19,6 +20,7 @@ import { ConsensusExplanation } from './ConsensusExplanation';
 
 const PRIVACY_TOPICS = [
   { topic: 'coordinates', Icon: MapPin },
+  { topic: 'roads', Icon: Car },
   { topic: 'search', Icon: Search },
   { topic: 'maps', Icon: MapIcon },
   { topic: 'address', Icon: Globe },

@@ -8,12 +8,12 @@ import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
-import type { Place } from '../../domain/place';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePlaces } from '../../hooks/usePlaces';
 import { updateSettings } from '../../store/settingsStore';
 import { colors } from '../../styles/tokens';
 import { useWidgetPlace, useWidgetTimeline } from '../../widgets/useWidgetTimeline';
+import { describePlace } from '../Places/describePlace';
 import { ChoiceRow } from './ChoiceRow';
 import { WidgetPreview } from './WidgetPreview';
 import { styles } from './WidgetScreen.styles';
@@ -21,16 +21,12 @@ import { styles } from './WidgetScreen.styles';
 const GUIDE_STEPS = ['open', 'find', 'choose'] as const;
 
 export function WidgetScreen() {
-  const { translate } = useLocalizer();
+  const localizer = useLocalizer();
+  const { translate } = localizer;
   const places = usePlaces();
   const widgetPlace = useWidgetPlace();
   const timeline = useWidgetTimeline();
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
-
-  function getPlaceSubtitle({ isCurrentLocation, adminArea, countryName }: Place) {
-    if (isCurrentLocation) return translate('widgets.currentLocation');
-    return [adminArea, countryName].filter(Boolean).join(', ') || undefined;
-  }
 
   return (
     <Screen title={translate('widgets.title')}>
@@ -40,8 +36,8 @@ export function WidgetScreen() {
           <Button
             icon={Plus}
             variant="secondary"
-            label={translate('widgets.addPlace')}
-            onPress={() => router.navigate('/places')}
+            label={translate('places.add')}
+            onPress={() => router.navigate('/places?focus=search')}
           />
         ) : (
           <RowGroup title={translate('widgets.place')}>
@@ -49,7 +45,11 @@ export function WidgetScreen() {
               <ChoiceRow
                 key={place.id}
                 title={place.name}
-                subtitle={getPlaceSubtitle(place)}
+                subtitle={
+                  place.isCurrentLocation
+                    ? translate('location.title')
+                    : describePlace(place, places, localizer)
+                }
                 isSelected={place.id === widgetPlace?.id}
                 onSelect={() => updateSettings({ widgetPlaceId: place.id })}
               />
