@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { MALAGA, TAMPERE } from '../../dev/samplePlaces';
+import { SECTION_IDS } from '../../src/domain/settings';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createLocationService } from '../../src/services/device/location';
 import { usePlacesStore } from '../../src/store/placesStore';
@@ -23,6 +24,8 @@ jest.mock('expo-location', () => ({
 
 const phone = jest.mocked(Location);
 const services = { location: createLocationService() };
+/** A card with only its header renders much faster. */
+const settings = { hiddenSections: [...SECTION_IDS] };
 const HELSINKI_PILL = 'Helsinki, current location';
 const PENDING = new Promise<never>(() => undefined);
 const appStateListeners = new Set<(state: string) => void>();
@@ -45,7 +48,7 @@ async function resumeApp(elapsedMs = 0) {
 }
 
 async function startWithLocation() {
-  await renderApp({ services });
+  await renderApp({ services, settings });
   await pressButton('Use my location');
 }
 
@@ -68,7 +71,7 @@ beforeEach(() => {
 
 describe('switching on', () => {
   test('nothing reads the location until the user asks', async () => {
-    await renderApp({ services, places: [TAMPERE] });
+    await renderApp({ services, settings, places: [TAMPERE] });
     await resumeApp();
 
     expect(phone.hasServicesEnabledAsync).not.toHaveBeenCalled();
@@ -76,8 +79,9 @@ describe('switching on', () => {
 
   test('approximate permission gives a working card', async () => {
     setPermission('granted', 'coarse');
+    await renderApp({ services });
 
-    await startWithLocation();
+    await pressButton('Use my location');
     await advanceTime();
 
     expect(getPillLabels()).toEqual([HELSINKI_PILL]);
@@ -85,7 +89,7 @@ describe('switching on', () => {
   });
 
   test('the current location is first in the pager', async () => {
-    await renderApp({ services, path: '/places', places: [TAMPERE] });
+    await renderApp({ services, settings, path: '/places', places: [TAMPERE] });
 
     await toggleLocation();
     await pressButton('Back');
@@ -105,7 +109,7 @@ describe('switching on', () => {
     phone.getCurrentPositionAsync.mockReturnValue(
       new Promise((resolve) => setTimeout(resolve, 5000, position)),
     );
-    await renderApp({ services, path: '/places' });
+    await renderApp({ services, settings, path: '/places' });
 
     await toggleLocation();
     await toggleLocation();
@@ -136,7 +140,7 @@ describe('switching on', () => {
 describe('hints', () => {
   test('the hint for a denied permission opens the system settings', async () => {
     setPermission('denied');
-    await renderApp({ services, path: '/places' });
+    await renderApp({ services, settings, path: '/places' });
     await toggleLocation();
 
     await pressButton('Open settings');
@@ -146,7 +150,7 @@ describe('hints', () => {
 
   test('location that is switched off is not reported as denied', async () => {
     phone.hasServicesEnabledAsync.mockResolvedValue(false);
-    await renderApp({ services, path: '/places' });
+    await renderApp({ services, settings, path: '/places' });
 
     await toggleLocation();
 

@@ -3,33 +3,20 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HELSINKI, MALAGA, TAMPERE } from '../../dev/samplePlaces';
-import { serializeStoreState } from '../../dev/serializeStoreState';
-import { SOURCE_IDS } from '../../src/domain/forecast';
 import { SECTION_IDS } from '../../src/domain/settings';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { ProviderError } from '../../src/services/http/ProviderError';
-import { SETTINGS_STORAGE_KEY, useSettingsStore } from '../../src/store/settingsStore';
+import { useSettingsStore } from '../../src/store/settingsStore';
 import { refreshWidgets } from '../../src/widgets/refreshWidgets';
 import { createWidgetRecorder } from '../support/createWidgetRecorder';
-import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
+import { createWidgetServices } from '../support/createWidgetServices';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 const places = [TAMPERE, MALAGA, HELSINKI];
 /** A card with only its header renders much faster. */
 const hiddenSections = [...SECTION_IDS];
 
-function createServices(fmiTempC = 5, openMeteoTempC = 10) {
-  const buildPoints = (tempC: number) => buildHourPoints(60, () => ({ tempC }));
-  const forecastSources = buildForecastSources({
-    fmi: buildPoints(fmiTempC),
-    metno: buildPoints(9),
-    openmeteo: buildPoints(openMeteoTempC),
-  });
-  return { forecastSources, widgets: createWidgetRecorder() };
-}
-
 async function startApp(options: Parameters<typeof renderApp>[0] = {}) {
-  const services = createServices();
+  const services = createWidgetServices();
   await renderApp({ places, services, ...options, settings: { hiddenSections, ...options.settings } });
   return services;
 }
@@ -61,7 +48,7 @@ describe('publishing', () => {
 
   test('a refreshed forecast is published', async () => {
     await startApp();
-    const { forecastSources, widgets } = createServices();
+    const { forecastSources, widgets } = createWidgetServices();
 
     await restartApp({ services: { forecastSources, widgets } }, 31 * MINUTE_MS);
 
@@ -100,6 +87,13 @@ describe('publishing', () => {
     const spokenLabel = 'Málaga, 13:00, 8 degrees, Partly cloudy, Low agreement. Updated 13:20';
     expect(widgets.getCurrentEntry()).toMatchObject({ spokenLabel });
     expect(screen.getByLabelText(spokenLabel)).toBeOnTheScreen();
+  });
+
+  test('a widget place that no longer exists falls back to the first place', async () => {
+    const { widgets } = await startApp({ path: '/settings/widget', settings: { widgetPlaceId: 'deleted' } });
+
+    expect(widgets.getCurrentEntry()).toMatchObject({ title: 'Tampere' });
+    expect(screen.getByRole('radio', { name: /^Tampere/ })).toBeChecked();
   });
 
   test('a failed read of the places leaves the widgets as they are', async () => {
@@ -151,86 +145,15 @@ describe('a widget link', () => {
 });
 
 describe('the background refresh', () => {
-  /** Leaves the storage as a closed app does, with forecasts that were fetched at 14:20. */
-  async function startAndCloseApp() {
-    await startApp({ settings: { widgetPlaceId: MALAGA.id } });
-    await screen.unmount();
+  async function runRefresh() {
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await act(() => refreshWidgets(createWidgetServices(20, 19)));
   }
-
-  async function runRefresh(elapsedMs: number, services = createServices(20, 19)) {
-    jest.setSystemTime(Date.now() + elapsedMs);
-    await act(() => refreshWidgets(services));
-    const requestCounts = SOURCE_IDS.map(
-      (id) => services.forecastSources[id].fetchForecast.mock.calls.length,
-    );
-    return { requestCounts, entry: services.widgets.getCurrentEntry() };
-  }
-
-  test('requests only the widget’s place, and not from MET Norway', async () => {
-    await startAndCloseApp();
-
-    expect((await runRefresh(HOUR_MS)).requestCounts).toEqual([1, 0, 1]);
-  });
-
-  test('combines the new forecasts with MET Norway’s cached one', async () => {
-    await startAndCloseApp();
-
-    const { entry } = await runRefresh(HOUR_MS);
-
-    expect(entry).toMatchObject({
-      title: 'Málaga',
-      currentHour: { temperature: '16°' },
-      updateLabel: 'Updated 14:20',
-    });
-  });
-
-  test('loads the stored settings when the app is closed', async () => {
-    await startAndCloseApp();
-    await AsyncStorage.setItem(SETTINGS_STORAGE_KEY, serializeStoreState({ widgetPlaceId: HELSINKI.id }));
-
-    expect((await runRefresh(HOUR_MS)).entry).toMatchObject({ title: 'Helsinki' });
-  });
-
-  test('publishes nothing when the stored settings are of a newer version', async () => {
-    await startAndCloseApp();
-    await AsyncStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify({ state: {}, version: 99 }));
-
-    expect((await runRefresh(HOUR_MS)).entry).toBeUndefined();
-  });
-
-  test('reuses forecasts that the app has just fetched', async () => {
-    await startAndCloseApp();
-
-    expect((await runRefresh(10 * MINUTE_MS)).requestCounts).toEqual([0, 0, 0]);
-  });
-
-  test('publishes a new hour without requests within an hour of the last ones', async () => {
-    await startAndCloseApp();
-    await runRefresh(HOUR_MS);
-
-    const { requestCounts, entry } = await runRefresh(50 * MINUTE_MS);
-
-    expect(requestCounts).toEqual([0, 0, 0]);
-    expect(entry).toMatchObject({ hourName: 'Wed 15:00', currentHour: { temperature: '16°' } });
-  });
-
-  test('publishes the cached forecast, marked with its age, when the requests fail', async () => {
-    await startAndCloseApp();
-    const services = createServices();
-    for (const id of SOURCE_IDS) {
-      services.forecastSources[id].fetchForecast.mockRejectedValue(
-        new ProviderError('network', 'No connection.'),
-      );
-    }
-
-    const { entry } = await runRefresh(7 * HOUR_MS, services);
-
-    expect(entry).toMatchObject({ currentHour: { temperature: '8°' }, updateLabel: 'Outdated · 13:20' });
-  });
 
   test('stores its forecasts where the app reads them', async () => {
-    await startAndCloseApp();
-    await runRefresh(HOUR_MS);
+    await startApp({ settings: { widgetPlaceId: MALAGA.id } });
+    await screen.unmount();
+    await runRefresh();
 
     await renderApp({ path: '/settings/widget', scenario: 'offline' });
 
@@ -240,7 +163,7 @@ describe('the background refresh', () => {
   test('updates the cache of a running app', async () => {
     await startApp({ path: '/settings/widget' });
 
-    await runRefresh(HOUR_MS);
+    await runRefresh();
     await advanceTime();
 
     expect(screen.getByText('Tampere 16°')).toBeOnTheScreen();
@@ -250,7 +173,7 @@ describe('the background refresh', () => {
     await startApp();
     const liveSettings = useSettingsStore.getState();
 
-    await runRefresh(HOUR_MS);
+    await runRefresh();
 
     expect(useSettingsStore.getState()).toBe(liveSettings);
   });
