@@ -1,5 +1,5 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   ActivityIndicator,
   ScrollView,
@@ -45,28 +45,36 @@ function BrowserPlacePager({ selectedIndex, onSelect, children }: PlacePagerProp
   );
 }
 
-/** react-native-web's RefreshControl has no gesture. This one refreshes after a downward touch drag at the top. */
-function BrowserRefreshControl({ refreshing, onRefresh, tintColor, style, children }: RefreshControlProps) {
-  const containerRef = useRef<HTMLDivElement>(null);
-  const startYRef = useRef(Infinity);
+/**
+ * react-native-web's RefreshControl has no gesture. This one refreshes after a downward touch drag at the top.
+ * The scroll view renders it as its first child, so it listens on its parent.
+ */
+function BrowserRefreshControl({ refreshing, onRefresh, tintColor }: RefreshControlProps) {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const refresh = useEffectEvent(() => onRefresh?.());
+
+  useEffect(() => {
+    const scroller = elementRef.current?.parentElement;
+    if (!scroller) return;
+    const controller = new AbortController();
+    const options = { passive: true, signal: controller.signal };
+    let startY = Infinity;
+
+    function startPull({ touches }: TouchEvent) {
+      startY = (scroller?.scrollTop === 0 ? touches[0]?.clientY : undefined) ?? Infinity;
+    }
+
+    function endPull({ changedTouches }: TouchEvent) {
+      if ((changedTouches[0]?.clientY ?? 0) - startY > PULL_DISTANCE) refresh();
+    }
+
+    scroller.addEventListener('touchstart', startPull, options);
+    scroller.addEventListener('touchend', endPull, options);
+    return () => controller.abort();
+  }, []);
 
   return (
-    <View style={style}>
-      {refreshing && <ActivityIndicator color={tintColor} style={styles.spinner} />}
-      <div
-        ref={containerRef}
-        style={{ display: 'contents' }}
-        onTouchStart={({ touches }) => {
-          const isAtTop = containerRef.current?.firstElementChild?.scrollTop === 0;
-          startYRef.current = (isAtTop ? touches[0]?.clientY : undefined) ?? Infinity;
-        }}
-        onTouchEnd={({ changedTouches }) => {
-          if ((changedTouches[0]?.clientY ?? 0) - startYRef.current > PULL_DISTANCE) onRefresh?.();
-        }}
-      >
-        {children}
-      </div>
-    </View>
+    <div ref={elementRef}>{refreshing && <ActivityIndicator color={tintColor} style={styles.spinner} />}</div>
   );
 }
 
