@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useEffect, useRef, type ComponentRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
+import { clamp } from '../../domain/numbers';
 import type { Place } from '../../domain/place';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
@@ -11,8 +12,6 @@ import { playSelectionHaptic } from '../Touchable/playSelectionHaptic';
 import { Touchable } from '../Touchable/Touchable';
 import { styles } from './PlaceTabs.styles';
 
-/** Leaves part of the previous pill in view. */
-const SCROLL_MARGIN = 72;
 const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
 
 interface PlaceTabsProps {
@@ -24,14 +23,17 @@ interface PlaceTabsProps {
 export function PlaceTabs({ places, selectedId, onSelect }: PlaceTabsProps) {
   const { translate } = useLocalizer();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const pillOffsetsRef = useRef(new Map<string, number>());
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [pillLayouts, setPillLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = pillLayouts[selectedId];
 
-  function scrollToPill(placeId: string, animated: boolean) {
-    const offset = pillOffsetsRef.current.get(placeId) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated });
-  }
-
-  useEffect(() => scrollToPill(selectedId, true), [selectedId]);
+  // Centres the selected pill. The three layouts arrive in any order, and a scroll stops at `contentWidth`.
+  useEffect(() => {
+    if (!selectedLayout) return;
+    const margin = Math.max(0, viewportWidth - selectedLayout.width) / 2;
+    scrollViewRef.current?.scrollTo({ x: clamp(selectedLayout.x - margin, 0, contentWidth) });
+  }, [selectedLayout, viewportWidth, contentWidth]);
 
   return (
     <View style={styles.container}>
@@ -41,6 +43,8 @@ export function PlaceTabs({ places, selectedId, onSelect }: PlaceTabsProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
       >
         {places.map(({ id, name, isCurrentLocation }) => {
           const isSelected = id === selectedId;
@@ -52,10 +56,9 @@ export function PlaceTabs({ places, selectedId, onSelect }: PlaceTabsProps) {
               aria-selected={isSelected}
               aria-label={isCurrentLocation ? translate('card.currentLocation', { name }) : name}
               style={styles.target}
-              onLayout={({ nativeEvent }) => {
-                pillOffsetsRef.current.set(id, nativeEvent.layout.x);
-                if (isSelected) scrollToPill(id, false);
-              }}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setPillLayouts((layouts) => ({ ...layouts, [id]: layout }))
+              }
               onPress={() => {
                 playSelectionHaptic();
                 onSelect(id);
