@@ -14,7 +14,7 @@ import { styles } from './HourlyStrip.styles';
 const HOUR_COUNT = 48;
 const SKELETON_PILL_COUNT = 7;
 const PILL_WIDTH = 58;
-const PILL_PICTURE_HEIGHT = 92;
+const PILL_PICTURE_HEIGHT = 94;
 const PILL_TEXT_HEIGHT = 56;
 
 interface HourlyStripProps {
