@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import type { ConsensusPoint, ForecastHour, HourPoint, SourceId } from './forecast';
 import { computeMean } from './numbers';
 import { findHourRanges } from './time';
-import { getPrecipitationType, MIN_PRECIPITATION_MM, type PrecipitationType } from './weatherSymbol';
+import { getPrecipitationType, isWet, type PrecipitationType } from './weatherSymbol';
 
 export const OUTLOOK_HOUR_COUNT = 24;
 
@@ -33,6 +33,8 @@ export interface AgreementOutlook {
   split: TemperatureComparison | null;
   /** The hour of the next wet spell that most sources expect. null when every source is dry. */
   precipitation: PrecipitationVote | null;
+  /** False when fewer than two sources have one of the hours, which then counts nowhere above. */
+  isComplete: boolean;
 }
 
 type ComparableHour = ForecastHour & { consensus: ConsensusPoint };
@@ -66,9 +68,7 @@ function findPrecipitationVote(
   sourceIds: readonly SourceId[],
 ): PrecipitationVote | null {
   const votes = hours.flatMap((hour) => {
-    const wetPoints = getCountedPoints(hour, sourceIds).filter(
-      (point) => point.precipMm >= MIN_PRECIPITATION_MM,
-    );
+    const wetPoints = getCountedPoints(hour, sourceIds).filter((point) => isWet(point.precipMm));
     const wettest = greatest(wetPoints, (point) => point.precipMm);
     if (!wettest) return [];
     return [
@@ -100,5 +100,6 @@ export function computeAgreementOutlook(
     current: compareTemperatures(currentHour, sourceIds),
     split: firstLowHour && firstLowHour !== currentHour ? compareTemperatures(firstLowHour, sourceIds) : null,
     precipitation: findPrecipitationVote(comparableHours, sourceIds),
+    isComplete: comparableHours.length === OUTLOOK_HOUR_COUNT,
   };
 }

@@ -1,4 +1,4 @@
-import { greatest, group, rollups } from 'd3-array';
+import { greatest, group, mean, rollups, sum } from 'd3-array';
 
 import { classifyAgreement } from './consensus';
 import {
@@ -14,14 +14,36 @@ import {
 } from './forecast';
 import { computeMean, computeMedian, computeSpread, computeSum, isPresent, roundTo } from './numbers';
 import { getLocalDayNumber } from './time';
-import { getSkySymbol, isPrecipitationSymbol, type WeatherSymbol } from './weatherSymbol';
+import {
+  getPrecipitationType,
+  getSkySymbol,
+  isPrecipitationSymbol,
+  isWet,
+  type PrecipitationType,
+  type WeatherSymbol,
+} from './weatherSymbol';
 
 /** With fewer hours a source's minimum and maximum are not comparable with those of a whole day. */
 const MIN_COVERED_HOUR_COUNT = 18;
 const WET_DAY_MIN_MM = 0.5;
+const LIGHT_SYMBOLS = { rain: 'lightRain', sleet: 'sleet', snow: 'lightSnow' } as const;
 
-function getSourcePoints(hours: readonly ForecastHour[], sourceId: SourceId): HourPoint[] {
-  return hours.map((hour) => hour.points[sourceId]).filter(isPresent);
+function getSourcePoints(hours: readonly ForecastHour[], sourceIds: readonly SourceId[]): HourPoint[] {
+  return hours.flatMap((hour) => sourceIds.map((sourceId) => hour.points[sourceId])).filter(isPresent);
+}
+
+/** The key whose points bring most of the precipitation. */
+function findWettestKey<Key>(points: readonly HourPoint[], getKey: (point: HourPoint) => Key) {
+  const totals = rollups(points, (keyPoints) => sum(keyPoints, (point) => point.precipMm), getKey);
+  return greatest(totals, ([, totalMm]) => totalMm)?.[0];
+}
+
+/** The type that brings most of the precipitation that `sourceIds` expect during `hours`. */
+export function getMainType(
+  hours: readonly ForecastHour[],
+  sourceIds: readonly SourceId[],
+): PrecipitationType {
+  return findWettestKey(getSourcePoints(hours, sourceIds), getPrecipitationType) ?? 'rain';
 }
 
 function summarizePoints(points: readonly HourPoint[]): DaySummary {
@@ -32,29 +54,24 @@ function summarizePoints(points: readonly HourPoint[]): DaySummary {
   };
 }
 
-/** The symbol that brings most of the precipitation on a wet day, otherwise the daytime sky. */
+/** The daytime sky on a dry day, and from WET_DAY_MIN_MM the wettest symbol. Between them, showers or a light fall. */
 function selectDaySymbol(
   hours: readonly ForecastHour[],
   sourceIds: readonly SourceId[],
   precipMm: number,
 ): WeatherSymbol {
-  if (precipMm >= WET_DAY_MIN_MM) {
-    const wetPoints = sourceIds
-      .flatMap((sourceId) => getSourcePoints(hours, sourceId))
-      .filter((point) => isPrecipitationSymbol(point.symbol));
-    const totals = rollups(
-      wetPoints,
-      (points) => computeSum(points.map((point) => point.precipMm)),
-      (point) => point.symbol,
-    );
-    const wettest = greatest(totals, ([, totalMm]) => totalMm);
-    if (wettest) return wettest[0];
-  }
   const daylightHours = hours.filter((hour) => hour.isDaylight);
-  const cloudValues = (daylightHours.length > 0 ? daylightHours : hours)
-    .map((hour) => hour.consensus?.cloudPct)
-    .filter(isPresent);
-  return getSkySymbol(cloudValues.length > 0 ? computeMean(cloudValues) : null);
+  const cloudPct = mean(daylightHours.length > 0 ? daylightHours : hours, (hour) => hour.consensus?.cloudPct);
+  const skySymbol = getSkySymbol(cloudPct ?? null);
+  if (!isWet(precipMm)) return skySymbol;
+
+  const wetPoints = getSourcePoints(hours, sourceIds).filter((point) => isPrecipitationSymbol(point.symbol));
+  const wettestSymbol = findWettestKey(wetPoints, (point) => point.symbol);
+  // Freezing rain and thunder matter in any amount.
+  const isHazardous = wettestSymbol === 'freezingRain' || wettestSymbol === 'thunder';
+  if (wettestSymbol && (precipMm >= WET_DAY_MIN_MM || isHazardous)) return wettestSymbol;
+  const type = getMainType(hours, sourceIds);
+  return skySymbol === 'cloudy' ? LIGHT_SYMBOLS[type] : `${type}Showers`;
 }
 
 /** Built from day summaries: summing hourly medians would lose rain that the sources put in different hours. */
@@ -89,7 +106,7 @@ export function summarizeDays(
     const requiredHourCount = dayIndex === 0 ? 1 : MIN_COVERED_HOUR_COUNT;
     const summaries: BySource<DaySummary> = {};
     for (const sourceId of SOURCE_IDS) {
-      const points = getSourcePoints(dayHours, sourceId);
+      const points = getSourcePoints(dayHours, [sourceId]);
       if (points.length >= requiredHourCount) summaries[sourceId] = summarizePoints(points);
     }
     return {

@@ -1,3 +1,5 @@
+import { isPresent } from './numbers';
+
 /** Ascending by severity. */
 export const WEATHER_SYMBOLS = [
   'clear',
@@ -41,6 +43,10 @@ const PRECIPITATION_TYPES: Partial<Record<WeatherSymbol, PrecipitationType>> = {
   heavySnow: 'snow',
 };
 
+export function isWet(precipMm: number | null | undefined): boolean {
+  return isPresent(precipMm) && precipMm >= MIN_PRECIPITATION_MM;
+}
+
 export function isPrecipitationSymbol(symbol: WeatherSymbol): boolean {
   return symbol in PRECIPITATION_TYPES;
 }
@@ -76,8 +82,7 @@ export function selectConsensusSymbol(
   );
   // Among three sorted values a majority always includes the middle one.
   const middle = sorted[Math.floor(sorted.length / 2)] ?? 'cloudy';
-  if (isPrecipitationSymbol(middle))
-    return precipMm >= MIN_PRECIPITATION_MM ? middle : getSkySymbol(cloudPct);
+  if (isPrecipitationSymbol(middle)) return isWet(precipMm) ? middle : getSkySymbol(cloudPct);
   const isTie = sorted.length === 2 && sorted[0] !== sorted[1];
   return isTie ? getSkySymbol(cloudPct) : middle;
 }

@@ -9,7 +9,8 @@ export function useForecastData(place: Place, forecast: PlaceForecast): RemoteDa
   const retry = () => void refreshPlace();
 
   if (forecast.status === 'loading') return { status: 'loading' };
-  if (forecast.status !== 'ready' || forecast.updatedAt === null) return { status: 'failed', retry };
+  if (forecast.status !== 'ready' || forecast.updatedAt === null)
+    return { status: 'failed', retry, isUncovered: forecast.status === 'uncovered' };
   const isStale = forecast.sources.some((source) => source.isEnabled && source.status === 'stale');
   return { status: 'ready', data: forecast, fetchedAt: forecast.updatedAt, isStale, retry };
 }

@@ -8,7 +8,8 @@ import { useNow } from './useNow';
 
 export type RemoteData<Data> =
   | { status: 'loading' }
-  | { status: 'failed'; retry: () => void }
+  /** `isUncovered`: no enabled forecast source has the data, so only Settings can help. */
+  | { status: 'failed'; retry: () => void; isUncovered?: boolean }
   | {
       status: 'ready';
       data: Data;

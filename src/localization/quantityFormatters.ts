@@ -11,7 +11,7 @@ export const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-function getCompassPoint(directionDeg: number) {
+export function getCompassPoint(directionDeg: number) {
   return COMPASS_POINTS[Math.round(directionDeg / 45) % COMPASS_POINTS.length] ?? 'n';
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useSettingsStore } from '../store/settingsStore';
 import { getEnabledViews } from './availableViews';
-import { QuickViewContext } from './frame/QuickViewContext';
+import { QuickViewHost } from './frame/QuickViewHost';
 import { useQuickViewPicker } from './frame/useQuickViewPicker';
 import type { QuickViewProps } from './QuickView';
 import { resolveQuickView } from './resolveQuickView';
@@ -14,10 +14,14 @@ export function QuickViewSection({ place, forecast }: QuickViewProps) {
   const openPicker = useQuickViewPicker(place, view?.id);
   if (!view) return null;
 
-  const openDetail = () => router.navigate(`/place/${place.id}/view/${view.id}`);
   return (
-    <QuickViewContext value={{ view, openPicker, openDetail }}>
-      <view.Card place={place} forecast={forecast} />
-    </QuickViewContext>
+    <QuickViewHost
+      part="Card"
+      view={view}
+      place={place}
+      forecast={forecast}
+      openPicker={openPicker}
+      openDetail={() => router.navigate(`/place/${place.id}/view/${view.id}`)}
+    />
   );
 }

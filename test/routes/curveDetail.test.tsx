@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { TAMPERE } from '../../dev/samplePlaces';
 import { buildBandPath, buildLinePath, buildMarkersPath } from '../../src/components/TimeChart/chartGeometry';
-import { HOUR_MS } from '../../src/domain/time';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -90,14 +90,15 @@ test('the selected hour survives a change of range', async () => {
 
   await fireEvent.press(screen.getByText('10 days'));
 
-  expectCursorAt(/^Wed 23 Sep 17:00/);
+  expectCursorAt(/^Wednesday 23 September 17:00/);
 });
 
 test('the selected hour stays when the current hour ends', async () => {
   await openDetail();
   await stepCursor('increment', 3);
 
-  await advanceTime(HOUR_MS);
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await advanceTime(MINUTE_MS);
 
   expectCursorAt(/^Wednesday 17:00/);
 });

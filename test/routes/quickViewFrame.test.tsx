@@ -2,8 +2,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { MALAGA, TAMPERE } from '../../dev/samplePlaces';
 import { HOUR_MS } from '../../src/domain/time';
+import { windCurve } from '../../src/quickViews/wind/windCurve';
 import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const WIND_DETAIL_PATH = '/place/tampere/view/wind';
 
@@ -66,7 +68,52 @@ describe('card', () => {
   });
 });
 
+describe('a render error in a view', () => {
+  let describeRange: jest.SpyInstance;
+
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation();
+    describeRange = jest.spyOn(windCurve, 'describeRange').mockImplementation(() => {
+      throw new Error('Render error.');
+    });
+  });
+  afterEach(() => {
+    describeRange.mockRestore();
+    jest.mocked(console.error).mockRestore();
+  });
+
+  test('leaves the picker of its card working', async () => {
+    await renderApp({ places: [TAMPERE] });
+    expect(screen.getByText('The wind forecast didn’t load.')).toBeOnTheScreen();
+
+    await pressAndWait('Wind. Change quick view');
+    await pressAndWait('Air pressure');
+
+    expect(screen.getByLabelText('Air pressure, chart of 48 hours')).toBeOnTheScreen();
+  });
+
+  test('leaves its detail able to try again', async () => {
+    await renderApp({ places: [TAMPERE], path: WIND_DETAIL_PATH });
+
+    describeRange.mockRestore();
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('Wind, chart of 48 hours')).toBeOnTheScreen();
+  });
+});
+
 describe('detail', () => {
+  test('of a place that no enabled source covers links to the settings', async () => {
+    const { getPathname } = await renderApp({
+      places: [MALAGA],
+      path: '/place/malaga/view/wind',
+      settings: { consensusSources: ['fmi'] },
+    });
+    await pressButton('Choose sources');
+
+    expect(getPathname()).toBe('/settings');
+  });
+
   test('shows a skeleton until a source answers', async () => {
     await renderApp({
       places: [TAMPERE],

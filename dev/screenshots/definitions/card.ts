@@ -1,8 +1,25 @@
+import type { Translate } from '../../../src/localization/translator';
+import type { AppPage } from '../../browser/openApp';
 import { DELHI, MALAGA, SAMPLE_PLACES, TAMPERE, UTSJOKI } from '../../samplePlaces';
+import { restartOffline } from '../restartOffline';
 import type { Screenshot } from '../Screenshot';
 
 const places = SAMPLE_PLACES.slice(0, 4);
 const TABLE_PATH = '/place/tampere/compare';
+
+/** Breaks number formatting and opens the table. */
+async function causeRenderError({ page, problems }: AppPage, translate: Translate) {
+  await page
+    .getByText(translate('card.compare'), { exact: true })
+    .first()
+    .evaluate((link: HTMLElement) => {
+      Object.assign(Number.prototype, { toFixed: null });
+      link.click();
+    });
+  await page.getByText(translate('common.crashTitle')).waitFor();
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+  problems.length = 0;
+}
 
 export const screenshots: Screenshot[] = [
   { name: 'card', places },
@@ -32,16 +49,31 @@ export const screenshots: Screenshot[] = [
   { name: 'card-uncovered', places: [MALAGA], settings: { consensusSources: ['fmi'] } },
   {
     name: 'card-offline',
-    places: [MALAGA, TAMPERE],
-    prepare: ({ restart }) => restart({ scenario: 'offline', time: '2026-09-23T11:40:00Z' }),
+    places: [MALAGA],
+    prepare: (app) => restartOffline(app, { time: '2026-09-23T11:40:00Z' }),
   },
   {
     name: 'card-stale',
-    places,
-    prepare: ({ restart }) => restart({ scenario: 'offline', time: '2026-09-24T05:00:00Z' }),
+    places: [TAMPERE],
+    prepare: (app) => restartOffline(app, { time: '2026-09-24T05:00:00Z' }),
   },
   { name: 'card-no-connection', places, scenario: 'offline' },
+  { name: 'card-deep-link', places: SAMPLE_PLACES, path: `/place/${UTSJOKI.id}` },
+  { name: 'recovery', places, prepare: causeRenderError },
   { name: 'compare', places, path: TABLE_PATH },
   { name: 'compare-later-day', places, path: `${TABLE_PATH}?day=20725` },
+  {
+    name: 'compare-loading',
+    places,
+    path: TABLE_PATH,
+    scenario: 'slowSource',
+    settings: { consensusSources: ['metno'] },
+    showsLoading: true,
+  },
+  {
+    name: 'compare-offline',
+    places: [TAMPERE],
+    prepare: (app) => restartOffline(app, { path: TABLE_PATH, time: '2026-09-23T15:40:00Z' }),
+  },
   { name: 'compare-two-sources', places, path: '/place/malaga/compare' },
 ];

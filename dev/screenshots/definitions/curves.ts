@@ -1,10 +1,9 @@
-import { SOURCE_IDS } from '../../../src/domain/forecast';
 import type { QuickViewId } from '../../../src/domain/quickViewIds';
 import type { Translate } from '../../../src/localization/translator';
-import { CACHE_KEY_PREFIX } from '../../../src/services/query/queryPersister';
 import { dragTouch } from '../../browser/dragTouch';
 import type { AppPage } from '../../browser/openApp';
 import { HELSINKI, MALAGA, TAMPERE, UTSJOKI } from '../../samplePlaces';
+import { restartOffline } from '../restartOffline';
 import { defineQuickViewScreenshots, type Screenshot } from '../Screenshot';
 
 const CURVE_IDS = ['wind', 'cloudiness', 'precipitation', 'pressure', 'visibility'] as const;
@@ -60,6 +59,7 @@ export const screenshots: Screenshot[] = [
   ...defineQuickViewScreenshots('visibility', 'singleSource', { place: MALAGA }),
   ...defineQuickViewScreenshots('visibility', 'empty', { settings: { consensusSources: ['metno'] } }),
   ...defineQuickViewScreenshots('wind', 'switchedOff', { settings: { consensusSources: ['fmi'] } }),
+  ...defineDetailScreenshot('wind', 'uncovered', { place: MALAGA, settings: { consensusSources: ['fmi'] } }),
   ...defineDetailScreenshot('wind', 'failingSource', { scenario: 'failingSource' }),
   ...defineQuickViewScreenshots('wind', 'failed', { scenario: 'offline' }),
   ...defineQuickViewScreenshots('wind', 'loading', {
@@ -68,14 +68,7 @@ export const screenshots: Screenshot[] = [
     showsLoading: true,
   }),
   ...defineDetailScreenshot('wind', 'stale', {
-    prepare: async ({ page, restart }) => {
-      await page.waitForFunction(
-        ([prefix, count]) =>
-          Object.keys(localStorage).filter((key) => key.startsWith(prefix)).length >= count,
-        [CACHE_KEY_PREFIX, SOURCE_IDS.length] as const,
-      );
-      await restart({ path: '/place/tampere/view/wind', scenario: 'offline', time: EIGHT_HOURS_LATER });
-    },
+    prepare: (app) => restartOffline(app, { path: '/place/tampere/view/wind', time: EIGHT_HOURS_LATER }),
   }),
   { name: 'picker-finland', places: [TAMPERE], prepare: openPicker },
   {

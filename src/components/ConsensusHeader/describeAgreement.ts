@@ -84,8 +84,8 @@ export function describeAgreement(
     return translate('card.sentence.single', { source: translate(`weather.source.${sourceId}`) });
   }
 
-  const { current, split, precipitation } = outlook;
-  const isDry = !precipitation && !split && hours.length >= OUTLOOK_HOUR_COUNT;
+  const { current, split, precipitation, isComplete } = outlook;
+  const isDry = isComplete && !precipitation && !split;
   return [
     describeCurrentHour(current, currentHour.consensus, localizer),
     split && describeSplit(split, current.time, localizer),

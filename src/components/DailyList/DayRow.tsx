@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ForecastDay } from '../../domain/forecast';
 import type { PlaceForecast } from '../../domain/placeForecast';
-import { MIN_PRECIPITATION_MM } from '../../domain/weatherSymbol';
+import { isWet } from '../../domain/weatherSymbol';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useIsNarrowLayout, useIsStackedLayout, useTextScale } from '../../hooks/useScaledWidth';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
@@ -38,7 +38,7 @@ export function DayRow({ day, forecast, scaleMinC, scaleMaxC, isExpanded, onPres
   const temperatureStyle = { minWidth: TEMPERATURE_WIDTH * textScale };
   // A polar night has no sun to draw.
   const hasDaylight = day.hours.some((hour) => hour.isDaylight);
-  const precipitation = consensus && consensus.precipMm >= MIN_PRECIPITATION_MM && (
+  const precipitation = consensus && isWet(consensus.precipMm) && (
     <AppText variant="micro" weight="medium" color={colors.precipitation} numberOfLines={1}>
       {formatPrecipitation(consensus.precipMm)}
     </AppText>

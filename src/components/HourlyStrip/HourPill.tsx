@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ForecastHour, SourceId } from '../../domain/forecast';
 import { getLocalTime } from '../../domain/time';
-import { MIN_PRECIPITATION_MM } from '../../domain/weatherSymbol';
+import { isWet } from '../../domain/weatherSymbol';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
@@ -70,7 +70,7 @@ export const HourPill = memo(function HourPill({
         numberOfLines={1}
         color={isCurrent ? colors.textOnGradient : colors.precipitation}
       >
-        {consensus && consensus.precipMm >= MIN_PRECIPITATION_MM && formatPrecipitation(consensus.precipMm)}
+        {consensus && isWet(consensus.precipMm) && formatPrecipitation(consensus.precipMm)}
       </AppText>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { SOURCE_IDS, type ForecastHour } from '../../domain/forecast';
-import { MIN_PRECIPITATION_MM } from '../../domain/weatherSymbol';
+import { isWet } from '../../domain/weatherSymbol';
 import { formatAgreement } from '../../localization/formatAgreement';
 import type { Localizer } from '../../localization/localizer';
 
@@ -20,7 +20,7 @@ export function describeHour(
     formatDayTime(time, now),
     translate(`weather.symbol.${consensus.symbol}`).toLowerCase(),
     formatSpokenDegrees(consensus.tempC),
-    consensus.precipMm >= MIN_PRECIPITATION_MM && formatSpokenPrecipitation(consensus.precipMm),
+    isWet(consensus.precipMm) && formatSpokenPrecipitation(consensus.precipMm),
     formatSpokenWindSpeed(consensus.windMs),
     !isAgreementPending && formatAgreement(consensus, translate).toLowerCase(),
     ...sourceParts,

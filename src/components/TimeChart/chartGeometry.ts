@@ -8,6 +8,7 @@ import type { BandPoint, ChartPoint, ChartSpec, MarkerShape, TimeTick } from './
 export const PLOT_INSET = 4;
 export const GLYPH_ROW_HEIGHT = 14;
 const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_PUNCTUATION_WIDTH = 3;
 const MIN_LABEL_GAP = 4;
 const MIN_CURSOR_MARKER_DISTANCE = 7;
 const CURSOR_MARKER_OFFSETS = [0, -10, 10, 19];
@@ -88,7 +89,10 @@ export function layoutCursorMarkers<Marker extends { value: number }>(
 }
 
 export function estimateLabelWidth(label: string): number {
-  return label.length * LABEL_CHARACTER_WIDTH + 4;
+  const punctuationCount = label.match(/[.,: ]/g)?.length ?? 0;
+  return (
+    (label.length - punctuationCount) * LABEL_CHARACTER_WIDTH + punctuationCount * LABEL_PUNCTUATION_WIDTH + 4
+  );
 }
 
 /** Centres each label on its time, keeps it inside `width`, and drops those that would overlap. */

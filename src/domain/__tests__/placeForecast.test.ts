@@ -82,6 +82,21 @@ describe('days', () => {
     });
   });
 
+  test.each([
+    { cloudPct: 0, hourSymbol: 'lightRain', tempC: 10, expected: 'rainShowers' },
+    { cloudPct: 0, hourSymbol: 'clear', tempC: -5, expected: 'snowShowers' },
+    { cloudPct: 100, hourSymbol: 'snow', tempC: -5, expected: 'lightSnow' },
+    { cloudPct: 100, hourSymbol: 'freezingRain', tempC: -1, expected: 'freezingRain' },
+  ])(
+    '0.3 mm as $hourSymbol under $cloudPct % cloud gives $expected',
+    ({ hourSymbol, expected, ...weather }) => {
+      const points = buildDay((hour) =>
+        hour === 3 ? { ...weather, precipMm: 0.3, symbol: hourSymbol } : weather,
+      );
+      expect(buildForecast({ fmi: points }, { now: MIDNIGHT }).days[0].consensus.symbol).toBe(expected);
+    },
+  );
+
   test('agreement uses the larger of the spreads of minimums and maximums', () => {
     const { days } = buildForecast(
       { fmi: buildDay(), metno: buildDay((hour) => ({ tempC: hour === 4 ? 6 : 10 })) },

@@ -89,8 +89,8 @@ export const card = defineStrings({
       splitWithOutlier: 'Ennusteet erkanevat %{moment}, jolloin %{outlier}.',
       now: 'nyt',
       someWet: {
-        one: '%{count}/%{sourceCount} lähteestä ennustaa %{type} %{moment}.',
-        other: '%{count}/%{sourceCount} lähteestä ennustaa %{type} %{moment}.',
+        one: '%{count} lähde %{sourceCount}:sta ennustaa %{type} %{moment}.',
+        other: '%{count} lähdettä %{sourceCount}:sta ennustaa %{type} %{moment}.',
       },
       bothWet: 'Molemmat ennustavat %{type} %{moment}.',
       allWet: 'Kaikki ennustavat %{type} %{moment}.',

@@ -21,10 +21,8 @@ export const curves = defineStrings({
     },
     sourceRange: 'Range',
     focusHint: 'Tap a source to bring its line forward.',
-    openSettings: 'Open Settings',
     noValue: 'No value for this time',
     interpolated: 'From 6-hour steps',
-    empty: 'The sources in use don’t forecast this here. You can switch on more of them in Settings.',
   },
   fi: {
     rangeLabel: 'Aikaväli',
@@ -49,11 +47,8 @@ export const curves = defineStrings({
       none: 'Käytössä olevilla lähteillä ei ole arvoa tälle ajalle.',
     },
     sourceRange: 'Hajonta',
-    focusHint: 'Korosta lähteen käyrä napauttamalla sen nimeä.',
-    openSettings: 'Avaa asetukset',
+    focusHint: 'Korosta lähde napauttamalla.',
     noValue: 'Ei arvoa tälle ajalle',
     interpolated: '6 tunnin jaksoista',
-    empty:
-      'Käytössä olevat lähteet eivät ennusta tätä täällä. Voit ottaa lisää lähteitä käyttöön asetuksista.',
   },
 });

@@ -45,7 +45,10 @@ export const precipitation = defineStrings({
       },
       none: 'Sadetta ei ennusteta',
     },
-    sourceCount: { one: 'Sadetta: %{count}/%{total} lähdettä', other: 'Sadetta: %{count}/%{total} lähdettä' },
+    sourceCount: {
+      one: '%{count} lähde %{total}:sta ennustaa',
+      other: '%{count} lähdettä %{total}:sta ennustaa',
+    },
     dry: 'Poutaa',
     probablyDry: 'Luultavasti poutaa',
     dryUntil: 'Poutaa ainakin %{time} asti',

@@ -30,7 +30,7 @@ export const pressure = defineStrings({
       risingFast: 'Nousee nopeasti',
       fallingFast: 'Laskee nopeasti',
     },
-    trendSentence: '%{direction} %{change} kolmessa tunnissa',
+    trendSentence: '%{direction} %{change} seuraavassa 3 tunnissa',
     steadySentence: 'Pysyy vakaana seuraavat 3 tuntia',
     change: '%{change} / 3 tuntia',
     noTrend: 'Suunta ei tiedossa',

@@ -6,7 +6,7 @@ import { formatOptionalValue } from './curveTexts';
 import { useCurve } from './useCurve';
 
 export function CurveCard({ curve, place, forecast }: CurveViewOptions & QuickViewProps) {
-  const { remoteData, context, spec, hasValues } = useCurve({
+  const { remoteData, context, spec } = useCurve({
     curve,
     place,
     forecast,
@@ -16,7 +16,6 @@ export function CurveCard({ curve, place, forecast }: CurveViewOptions & QuickVi
   const { translate } = context.localizer;
 
   function getContent(): CardContent {
-    if (!hasValues) return { emptyMessage: translate('curves.empty') };
     const headline = curve.getHeadline(context);
     const { text, spokenText } = headline ?? formatOptionalValue(curve, null, context);
     const spokenLabel = translate('curves.chartLabel', {

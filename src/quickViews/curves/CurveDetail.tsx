@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { findSampleIndex } from '../../components/HourlyCurve/curveSamples';
 import { HourlyCurve } from '../../components/HourlyCurve/HourlyCurve';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { SOURCE_IDS, type SourceId } from '../../domain/forecast';
 import { clamp } from '../../domain/numbers';
 import { DetailSection } from '../frame/DetailSection';
@@ -22,7 +20,6 @@ import { useCurve } from './useCurve';
 
 export function CurveDetail({
   curve,
-  icon,
   Picture,
   RangeSection,
   place,
@@ -32,7 +29,7 @@ export function CurveDetail({
   const [focusedSourceId, setFocusedSourceId] = useState<SourceId>();
   // A time, not an index, so that it survives a change of range and of the current hour. 0 selects now.
   const [selectedTime, setSelectedTime] = useState(0);
-  const { remoteData, context, spec, hasValues } = useCurve({
+  const { remoteData, context, spec } = useCurve({
     curve,
     place,
     forecast,
@@ -47,16 +44,7 @@ export function CurveDetail({
 
   function renderContent() {
     const sample = samples[selectedIndex];
-    if (!sample || !hasValues)
-      return (
-        <DetailSection>
-          <StateMessage
-            icon={icon}
-            message={translate('curves.empty')}
-            action={{ label: translate('curves.openSettings'), onPress: () => router.navigate('/settings') }}
-          />
-        </DetailSection>
-      );
+    if (!sample) return null;
     return (
       <>
         <CurveHero curve={curve} Picture={Picture} sample={sample} context={context} />

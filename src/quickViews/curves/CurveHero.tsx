@@ -1,7 +1,6 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { DetailHero } from '../frame/DetailHero';
-import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import type { CurveContext } from './Curve';
 import { formatOptionalValue, formatSampleTime } from './curveTexts';
 import type { CurveViewOptions } from './CurveViewOptions';
@@ -22,6 +21,7 @@ export function CurveHero({ curve, Picture, sample, context }: CurveHeroProps) {
   return (
     <DetailHero
       caption={formatSampleTime(sample, context)}
+      spokenCaption={formatSampleTime(sample, context, true)}
       value={value}
       unit={unit}
       spokenValue={spokenText}

@@ -8,12 +8,16 @@ import type { Curve, CurveContext, Quantity } from './Curve';
 import { getRangeEnd } from './curveContext';
 
 /** "Now", "Thursday 05:00" or, over ten days, "Thu 1 Oct 05:00". An amount has its period: "Thu 05–06". */
-export function formatSampleTime(sample: CurveSample, { localizer, range, now }: CurveContext): string {
-  const { translate, formatWeekday, formatDate, formatTime, formatHourLabel } = localizer;
+export function formatSampleTime(
+  sample: CurveSample,
+  { localizer, range, now }: CurveContext,
+  isSpoken = false,
+): string {
+  const { translate, formatWeekday, formatDate, formatLongDate, formatTime, formatHourLabel } = localizer;
   const { start, end, time, hours } = sample;
   if (start <= now && hours.length === 1) return translate('calendar.now');
-  const day =
-    range === 'tenDays' ? `${formatWeekday(start)} ${formatDate(start)}` : formatWeekday(start, 'long');
+  const date = isSpoken ? formatLongDate(start) : `${formatWeekday(start)} ${formatDate(start)}`;
+  const day = range === 'tenDays' ? date : formatWeekday(start, 'long');
   const clock =
     time === start
       ? formatTime(start)
@@ -85,5 +89,5 @@ export function describeSampleAloud(curve: Curve, sample: CurveSample, context: 
     return `${context.localizer.translate(`weather.source.${sourceId}`)} ${spokenText}`;
   });
   const { spokenText } = formatOptionalValue(curve, sample.consensus, context);
-  return `${formatSampleTime(sample, context)}: ${spokenText}. ${sourceValues.join(', ')}`;
+  return `${formatSampleTime(sample, context, true)}: ${spokenText}. ${sourceValues.join(', ')}`;
 }

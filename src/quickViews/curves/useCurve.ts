@@ -30,17 +30,15 @@ export function useCurve({ curve, place, forecast, range, isDetail, focusedSourc
     () => buildCurveSpec(curve, context, { isDetail, focusedSourceId }),
     [curve, context, isDetail, focusedSourceId],
   );
-  const hasValues = context.samples.some((sample) => sample.consensus !== null);
-  const enabledSources = forecast.sources.filter((source) => source.isEnabled);
-  // The first source to answer may lack this quantity, which a slower or failed one has.
-  const isWaiting = !hasValues && enabledSources.some((source) => source.status === 'loading');
-  const hasFailed = !hasValues && enabledSources.some((source) => source.status === 'error');
 
   function getRemoteData(): typeof forecastData {
-    if (forecastData.status !== 'ready') return forecastData;
-    if (isWaiting) return { status: 'loading' };
-    return hasFailed ? { status: 'failed', retry: forecastData.retry } : forecastData;
+    const hasValues = context.samples.some((sample) => sample.consensus !== null);
+    if (hasValues || forecastData.status !== 'ready') return forecastData;
+    // The sources that have answered lack this quantity, which a slower or failed one may have.
+    const statuses = forecast.sources.filter((source) => source.isEnabled).map((source) => source.status);
+    if (statuses.includes('loading')) return { status: 'loading' };
+    return { status: 'failed', retry: forecastData.retry, isUncovered: !statuses.includes('error') };
   }
 
-  return { remoteData: getRemoteData(), context, spec, hasValues };
+  return { remoteData: getRemoteData(), context, spec };
 }

@@ -16,6 +16,8 @@ const NO_BREAK_SPACE = '\u00A0';
 interface DetailHeroProps {
   /** When or where the value applies. */
   caption: string;
+  /** `caption` with abbreviations and units spelled out. */
+  spokenCaption?: string;
   value: string;
   unit?: string;
   /** `value` and `unit` spelled out. */
@@ -29,6 +31,7 @@ interface DetailHeroProps {
 /** The gradient card at the top of a detail. */
 export function DetailHero({
   caption,
+  spokenCaption = caption,
   value,
   unit,
   spokenValue = `${value} ${unit ?? ''}`.trim(),
@@ -42,7 +45,7 @@ export function DetailHero({
     <Card
       variant="main"
       accessible
-      aria-label={`${caption}: ${spokenValue}. ${lines.filter(Boolean).join('. ')}`}
+      aria-label={`${spokenCaption}: ${spokenValue}. ${lines.filter(Boolean).join('. ')}`}
       style={styles.card}
     >
       <View style={styles.texts}>

@@ -14,9 +14,9 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import type { RemoteData } from '../../hooks/useRemoteData';
 import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
-import { LoadFailure } from './LoadFailure';
 import { useQuickViewContext } from './QuickViewContext';
 import { StaleNotice } from './StaleNotice';
+import { ViewFailure } from './ViewFailure';
 import { styles } from './QuickViewCard.styles';
 
 /** Every card's picture has this height, so that nothing moves when data arrives or the view changes. */
@@ -93,9 +93,7 @@ export function QuickViewCard<Data>({ remoteData, getContent, providerIds }: Qui
             <Skeleton height={CARD_PICTURE_HEIGHT} />
           </View>
         )}
-        {remoteData.status === 'failed' && (
-          <LoadFailure message={translate(`${view.id}.loadFailed`)} onRetry={remoteData.retry} />
-        )}
+        {remoteData.status === 'failed' && <ViewFailure {...remoteData} />}
         {content && 'emptyMessage' in content && (
           <StateMessage icon={view.icon} message={content.emptyMessage} />
         )}

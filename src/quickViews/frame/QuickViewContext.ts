@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { QuickView } from '../QuickView';
 
-interface QuickViewContextValue {
+export interface QuickViewContextValue {
   view: QuickView;
   openPicker: () => void;
   openDetail?: () => void;

@@ -10,9 +10,8 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import type { RemoteData } from '../../hooks/useRemoteData';
 import { colors, radius } from '../../styles/tokens';
-import { LoadFailure } from './LoadFailure';
-import { useQuickViewContext } from './QuickViewContext';
 import { StaleNotice } from './StaleNotice';
+import { ViewFailure } from './ViewFailure';
 import { styles } from './QuickViewDetail.styles';
 
 interface QuickViewDetailProps<Data> {
@@ -25,7 +24,6 @@ interface QuickViewDetailProps<Data> {
 
 /** The scrolling body of a quick view's detail, with every state, the fetch time and the credit. */
 export function QuickViewDetail<Data>({ remoteData, providerIds, children }: QuickViewDetailProps<Data>) {
-  const { view } = useQuickViewContext();
   const { translate, formatDayTime } = useLocalizer();
   const now = useNow();
 
@@ -40,7 +38,7 @@ export function QuickViewDetail<Data>({ remoteData, providerIds, children }: Qui
       )}
       {remoteData.status === 'failed' && (
         <View style={styles.failure}>
-          <LoadFailure message={translate(`${view.id}.loadFailed`)} onRetry={remoteData.retry} />
+          <ViewFailure {...remoteData} />
         </View>
       )}
       {remoteData.status === 'ready' && remoteData.isStale && (

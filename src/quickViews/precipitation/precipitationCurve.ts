@@ -1,14 +1,15 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
 import { buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ChartGlyph } from '../../components/TimeChart/chartSpec';
-import type { PrecipitationType } from '../../domain/weatherSymbol';
+import { getMainType } from '../../domain/days';
+import { isWet, type PrecipitationType } from '../../domain/weatherSymbol';
 import type { Localizer } from '../../localization/localizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import type { Curve, CurveContext, CurveFact, Quantity } from '../curves/Curve';
 import { getRangeEnd, splitIntoSlots } from '../curves/curveContext';
 import { formatSpell } from '../curves/curveTexts';
-import { findWetSpells, getMainType, isWet } from './precipitationSpells';
+import { findWetSpells } from './precipitationSpells';
 
 const TYPES = ['rain', 'sleet', 'snow'] as const;
 const GLYPH_COUNT = 16;

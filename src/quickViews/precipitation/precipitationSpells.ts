@@ -1,37 +1,11 @@
-import { greatest, rollups } from 'd3-array';
-
 import { sumPrecipitation } from '../../components/HourlyCurve/curveSamples';
+import { getMainType } from '../../domain/days';
 import type { ForecastHour, SourceId } from '../../domain/forecast';
-import { computeSum, isPresent } from '../../domain/numbers';
 import { findHourRanges, HOUR_MS, type TimeRange } from '../../domain/time';
-import {
-  getPrecipitationType,
-  MIN_PRECIPITATION_MM,
-  type PrecipitationType,
-} from '../../domain/weatherSymbol';
+import { isWet } from '../../domain/weatherSymbol';
 
 /** A break up to this long does not end a spell. */
 const MAX_BREAK_MS = HOUR_MS;
-
-export function isWet(precipMm: number | null | undefined): boolean {
-  return isPresent(precipMm) && precipMm >= MIN_PRECIPITATION_MM;
-}
-
-/** The type that brings most of the precipitation that `sourceIds` expect during `hours`. */
-export function getMainType(
-  hours: readonly ForecastHour[],
-  sourceIds: readonly SourceId[],
-): PrecipitationType {
-  const points = hours
-    .flatMap((hour) => sourceIds.map((sourceId) => hour.points[sourceId]))
-    .filter(isPresent);
-  const totals = rollups(
-    points,
-    (group) => computeSum(group.map((point) => point.precipMm)),
-    getPrecipitationType,
-  );
-  return greatest(totals, ([, totalMm]) => totalMm)?.[0] ?? 'rain';
-}
 
 function joinAcrossBreaks(ranges: readonly TimeRange[]): TimeRange[] {
   const spells: TimeRange[] = [];

@@ -1,11 +1,11 @@
 import Droplets from 'lucide-react-native/icons/droplets';
 
 import { WeatherSymbolImage } from '../../components/WeatherSymbolImage/WeatherSymbolImage';
-import { getSkySymbol } from '../../domain/weatherSymbol';
+import { getMainType } from '../../domain/days';
+import { getSkySymbol, isWet } from '../../domain/weatherSymbol';
 import { createCurveView } from '../curves/createCurveView';
 import type { CurvePictureProps } from '../curves/CurveViewOptions';
 import { precipitationCurve } from './precipitationCurve';
-import { getMainType, isWet } from './precipitationSpells';
 import { PrecipitationTotals } from './PrecipitationTotals';
 
 function TypePicture({ value, sample: { hours }, context, size }: CurvePictureProps) {

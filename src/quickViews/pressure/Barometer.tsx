@@ -23,16 +23,7 @@ export function Barometer({ value, sample, context, size }: CurvePictureProps) {
     fill: 'none',
   } as const;
   return (
-    <PictureDisc size={size}>
-      {TICK_ANGLES_DEG.map((angleDeg) => (
-        <Path
-          key={angleDeg}
-          d="M0,-40v6"
-          stroke={colors.outline}
-          strokeWidth={1.5}
-          transform={`rotate(${angleDeg})`}
-        />
-      ))}
+    <PictureDisc size={size} tickAnglesDeg={TICK_ANGLES_DEG}>
       <Path d="M0,-42v11" strokeWidth={4} transform={`rotate(${getDialAngleDeg(value)})`} {...strokeProps} />
       {trend && (
         <Path

@@ -91,7 +91,7 @@ function describeRange(context: CurveContext): string {
       period: spell.period,
     });
   const { low } = findExtremes(samples);
-  if (!low) return translate('curves.empty');
+  if (!low) return translate('curves.noValue');
   return translate(low.sample.start <= now ? 'visibility.lowestNow' : 'visibility.lowestAt', {
     time: localizer.formatDayTime(low.sample.start, now),
     distance: formatValue(low.value, localizer).text,

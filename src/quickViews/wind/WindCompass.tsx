@@ -7,22 +7,14 @@ import { PictureDisc } from '../curves/PictureDisc';
 import { ARROW_PATH, getDirection } from './windCurve';
 
 const CARDINAL_DIRECTIONS_DEG = [0, 90, 180, 270];
+const TICK_ANGLES_DEG = [45, 135, 225, 315];
 const LABEL_RADIUS = 36;
 
 /** The arrow points where the wind blows. */
 export function WindCompass({ sample, context, size }: CurvePictureProps) {
   const directionDeg = getDirection(sample);
   return (
-    <PictureDisc size={size}>
-      {CARDINAL_DIRECTIONS_DEG.map((angleDeg) => (
-        <Path
-          key={angleDeg}
-          d="M0,-39v6"
-          stroke={colors.outline}
-          strokeWidth={1.5}
-          transform={`rotate(${angleDeg + 45})`}
-        />
-      ))}
+    <PictureDisc size={size} tickAnglesDeg={TICK_ANGLES_DEG}>
       {CARDINAL_DIRECTIONS_DEG.map((angleDeg) => (
         <Text
           key={angleDeg}

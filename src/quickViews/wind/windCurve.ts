@@ -3,6 +3,7 @@ import { buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ValueAxis } from '../../components/TimeChart/chartSpec';
 import { convertWindSpeed } from '../../domain/units';
 import type { Localizer } from '../../localization/localizer';
+import { getCompassPoint } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
 import type { Curve, CurveContext, Quantity } from '../curves/Curve';
 import { findExtremes, splitIntoSlots } from '../curves/curveContext';
@@ -92,11 +93,9 @@ function describeSample(windMs: number, sample: CurveSample, { localizer }: Curv
   const strength = classifyStrength(windMs);
   const directionDeg = getDirection(sample);
   const gustMs = getGust(sample);
-  const windNames = translate('wind.namesByDirection').split(' ');
-  const name =
-    directionDeg === null ? undefined : windNames[Math.round(directionDeg / 45) % windNames.length];
+  const name = translate(`wind.name.${directionDeg === null ? 'variable' : getCompassPoint(directionDeg)}`);
   return [
-    translate(`wind.strength.${strength}`, { name: name ?? translate('wind.nameWithoutDirection') }),
+    translate(`wind.strength.${strength}`, { name }),
     gustMs === null
       ? translate('wind.noGusts')
       : translate('wind.gustsOf', { speed: formatValue(gustMs, localizer).text }),

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText/AppText';
 import { isDeviating, type DeviationField } from '../../domain/consensus';
 import type { ConsensusPoint, HourPoint } from '../../domain/forecast';
-import { MIN_PRECIPITATION_MM } from '../../domain/weatherSymbol';
+import { isWet } from '../../domain/weatherSymbol';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
@@ -68,7 +68,7 @@ export function TableCell({ spokenName, point, reference, style }: TableCellProp
         {localizer.formatDegrees(point.tempC, 1)}
       </CellValue>
       <CellValue
-        color={point.precipMm >= MIN_PRECIPITATION_MM ? colors.precipitation : undefined}
+        color={isWet(point.precipMm) ? colors.precipitation : undefined}
         isHighlighted={isHighlighted('precipMm')}
       >
         {localizer.formatPrecipitation(point.precipMm)}

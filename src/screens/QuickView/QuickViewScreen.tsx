@@ -7,7 +7,7 @@ import type { Place } from '../../domain/place';
 import { isInRegion } from '../../domain/region';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePlaceForecast } from '../../hooks/usePlaceForecast';
-import { QuickViewContext } from '../../quickViews/frame/QuickViewContext';
+import { QuickViewHost } from '../../quickViews/frame/QuickViewHost';
 import { useQuickViewPicker } from '../../quickViews/frame/useQuickViewPicker';
 import { QUICK_VIEWS } from '../../quickViews/registry';
 
@@ -28,9 +28,7 @@ export function QuickViewScreen({ place, viewId }: { place: Place; viewId: strin
         <IconButton icon={LayoutGrid} label={translate('quickView.change')} onPress={openPicker} />
       }
     >
-      <QuickViewContext value={{ view, openPicker }}>
-        <view.Detail place={place} forecast={forecast} />
-      </QuickViewContext>
+      <QuickViewHost part="Detail" view={view} place={place} forecast={forecast} openPicker={openPicker} />
     </Screen>
   );
 }

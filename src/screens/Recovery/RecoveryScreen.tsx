@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { useDeviceLocalizer } from '../../hooks/useLocalizer';
@@ -14,7 +14,7 @@ import { styles } from './RecoveryScreen.styles';
 export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
   const { translate } = useDeviceLocalizer();
   return (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <StateMessage
         icon={TriangleAlert}
         title={translate('common.crashTitle')}
@@ -24,6 +24,6 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
           onPress: () => void Promise.allSettled([clearCache()]).then(retry),
         }}
       />
-    </View>
+    </ScrollView>
   );
 }

@@ -16,6 +16,10 @@ test('gives the spread and a dry outlook', () => {
   ).toBe('All three agree within 1.0°. They expect the next 24 hours to stay dry.');
 });
 
+test('promises no dry day when only one source has its end', () => {
+  expect(describeSources({ fmi: buildHourPoints(6), metno: buildRain(20) })).not.toContain('dry');
+});
+
 test('names the source that differs now', () => {
   expect(
     describeSources({ fmi: buildConstant(5), metno: buildConstant(9), openmeteo: buildConstant(10) }),

@@ -111,6 +111,14 @@ describe('layoutTimeTicks', () => {
     expect(last && last.left + last.width).toBe(WIDTH);
   });
 
+  test('keeps dotted dates that are 36 pt apart', () => {
+    const ticks = [
+      { time: 100, label: '23.9.' },
+      { time: 136, label: '30.9.' },
+    ];
+    expect(layoutTimeTicks(ticks, { ...scales, getX: (time) => time }, 300)).toHaveLength(2);
+  });
+
   test('drops the plain label when two overlap', () => {
     const ticks = [
       { time: 9, label: '18' },
