@@ -30,6 +30,11 @@ export function buildTemperatureAxis(
   return { valueAxis, layers: hasFreezingLine ? [freezingLine] : [] };
 }
 
+/** The values of a LevelGauge that runs from −30 °C to 40 °C. */
+export function getTemperatureGauge(tempC: number) {
+  return { fraction: (tempC + 30) / 70, color: tempC < 0 ? colors.precipitation : colors.sun };
+}
+
 export function buildTemperatureStat(
   label: string,
   tempC: number,

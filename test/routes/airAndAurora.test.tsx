@@ -1,10 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { throwServerError } from '../../dev/fakes/simulateRequest';
-import { TAMPERE } from '../../dev/samplePlaces';
-import type { QuickViewId } from '../../src/domain/quickViewIds';
-import { DAY_MS, floorToHour, HOUR_MS } from '../../src/domain/time';
-import type { Services } from '../../src/services/Services';
+import { DAY_MS, floorToHour, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import {
   buildAirQualityForecast,
   buildBulletin,
@@ -13,22 +10,9 @@ import {
   NO_POLLEN,
 } from '../support/airAndAuroraBuilders';
 import { buildForecastSources, buildHourPoints } from '../support/forecastBuilders';
-import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, restartApp } from '../support/renderApp';
+import { incrementSlider, renderCard, renderDetail } from '../support/renderQuickView';
 import { TEST_TIME } from '../support/testTime';
-
-function renderCard(quickViewId: QuickViewId, services: Partial<Services>) {
-  return renderApp({ places: [{ ...TAMPERE, quickViewId }], services });
-}
-
-function renderDetail(viewId: QuickViewId, services: Partial<Services>) {
-  return renderApp({ path: `/place/${TAMPERE.id}/view/${viewId}`, places: [TAMPERE], services });
-}
-
-async function incrementSlider(name: string) {
-  await fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-}
 
 test.each([
   ['airQuality', 'Air quality data didn’t load.'],
@@ -36,7 +20,7 @@ test.each([
   ['aurora', 'Aurora data didn’t load.'],
   ['pollen', 'The pollen bulletin didn’t load.'],
 ] as const)('%s shows its own message when its providers fail', async (quickViewId, expectedMessage) => {
-  await renderApp({ places: [{ ...TAMPERE, quickViewId }], scenario: 'failingProviders' });
+  await renderCard(quickViewId, { scenario: 'failingProviders' });
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
@@ -50,32 +34,43 @@ describe('air quality and UV', () => {
   const airQuality = { fetchAirQuality: async () => forecast };
 
   test('the card shows the current index and pollutants', async () => {
-    await renderCard('airQuality', { airQuality });
+    await renderCard('airQuality', { services: { airQuality } });
     expect(screen.getByText('Good · 17')).toBeOnTheScreen();
     expect(screen.getByLabelText('PM2.5: 4 micrograms per cubic metre')).toBeOnTheScreen();
   });
 
   test('a cached forecast shows the hour of the clock', async () => {
-    await renderCard('airQuality', { airQuality });
+    await renderCard('airQuality', { services: { airQuality } });
     await restartApp({ scenario: 'offline' }, DAY_MS);
     expect(screen.getByText('Moderate · 45')).toBeOnTheScreen();
   });
 
   test('an expired forecast shows no index', async () => {
-    await renderCard('airQuality', { airQuality });
+    await renderCard('airQuality', { services: { airQuality } });
     await restartApp({ scenario: 'offline' }, 7 * DAY_MS);
     expect(screen.getByText('There is no air quality forecast for this hour.')).toBeOnTheScreen();
   });
 
   test('scrubbing the detail selects the next hour', async () => {
-    await renderDetail('airQuality', { airQuality });
+    await renderDetail('airQuality', { services: { airQuality } });
     await incrementSlider('European air quality index');
     expect(screen.getByLabelText('15:00: 45. Moderate')).toBeOnTheScreen();
   });
 
+  test('the cursor stays on its hour when the current hour ends', async () => {
+    await renderDetail('airQuality', { services: { airQuality } });
+    await incrementSlider();
+    await incrementSlider();
+
+    jest.setSystemTime(TEST_TIME + HOUR_MS);
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByLabelText('16:00: 45. Moderate')).toBeOnTheScreen();
+  });
+
   test('the UV view reuses the air quality response', async () => {
     const fetchAirQuality = jest.fn(airQuality.fetchAirQuality);
-    await renderCard('airQuality', { airQuality: { fetchAirQuality } });
+    await renderCard('airQuality', { services: { airQuality: { fetchAirQuality } } });
     await fireEvent.press(screen.getByLabelText('Air quality. Change quick view'));
     await advanceTime();
     await fireEvent.press(screen.getByLabelText('UV index'));
@@ -86,9 +81,9 @@ describe('air quality and UV', () => {
   });
 
   test('choosing a day in the UV detail selects its peak', async () => {
-    await renderDetail('uvIndex', { airQuality });
+    await renderDetail('uvIndex', { services: { airQuality } });
     await fireEvent.press(screen.getByRole('radio', { name: 'Fri' }));
-    expect(screen.getByLabelText('Fri 13:00: 6. High')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Fri 13:00: 6. High. Protect skin 12:30–13:45')).toBeOnTheScreen();
   });
 });
 
@@ -101,13 +96,17 @@ describe('aurora', () => {
   const rejectRequest = async () => throwServerError();
 
   test('without the R-index the card keeps the chance and names the failure', async () => {
-    await renderCard('aurora', { ...services, geomagneticActivity: { fetchMagnetometers: rejectRequest } });
+    await renderCard('aurora', {
+      services: { ...services, geomagneticActivity: { fetchMagnetometers: rejectRequest } },
+    });
     expect(screen.getByText('Likely tonight')).toBeOnTheScreen();
     expect(screen.getByText(/The live measurement didn’t load\.$/)).toBeOnTheScreen();
   });
 
   test('without Kp the card shows the measurement and names the failure', async () => {
-    await renderCard('aurora', { ...services, kpForecast: { fetchKpIntervals: rejectRequest } });
+    await renderCard('aurora', {
+      services: { ...services, kpForecast: { fetchKpIntervals: rejectRequest } },
+    });
     expect(screen.getByLabelText('R-index: 94')).toBeOnTheScreen();
     expect(screen.getByText('The Kp forecast didn’t load.')).toBeOnTheScreen();
   });
@@ -116,14 +115,14 @@ describe('aurora', () => {
     const fetchKpIntervals = jest
       .fn(services.kpForecast.fetchKpIntervals)
       .mockImplementationOnce(rejectRequest);
-    await renderDetail('aurora', { ...services, kpForecast: { fetchKpIntervals } });
+    await renderDetail('aurora', { services: { ...services, kpForecast: { fetchKpIntervals } } });
     await fireEvent.press(screen.getByText('Try again'));
     await advanceTime();
     expect(screen.getByLabelText(/^Chance of auroras: Likely tonight/)).toBeOnTheScreen();
   });
 
   test('scrubbing Kp moves the cloud cursor too', async () => {
-    await renderDetail('aurora', services);
+    await renderDetail('aurora', { services });
     await incrementSlider('Kp index');
     expect(screen.getByRole('slider', { name: 'Cloud cover' })).toHaveAccessibilityValue({
       text: '22:00: 10 percent, Likely',
@@ -137,19 +136,19 @@ describe('pollen', () => {
   };
 
   test('the card names the species, the date, the site and its distance', async () => {
-    await renderCard('pollen', { pollen });
-    expect(screen.getByText('Birch. Observed 23 Sep in Turku, 142 km away.')).toBeOnTheScreen();
+    await renderCard('pollen', { services: { pollen } });
+    expect(screen.getByText('Mostly birch. Observed 23 Sep in Turku, 142 km away.')).toBeOnTheScreen();
   });
 
   test('the detail compares the observation with the forecast', async () => {
-    await renderDetail('pollen', { pollen });
+    await renderDetail('pollen', { services: { pollen } });
     expect(screen.getByLabelText('Birch. Observed: High. Forecast: Moderate')).toBeOnTheScreen();
     expect(screen.getByLabelText('Alder. Observed: None. Forecast: No data')).toBeOnTheScreen();
   });
 
   test('in January the season calendar replaces the levels', async () => {
     jest.setSystemTime(Date.parse('2027-01-12T10:00:00Z'));
-    await renderCard('pollen', { pollen });
+    await renderCard('pollen', { services: { pollen } });
     expect(screen.getByText('Off season')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /^Usual season/ })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Birch: High')).toBeNull();

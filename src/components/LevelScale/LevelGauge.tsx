@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { clamp } from '../../domain/numbers';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
-import { GAUGE_SIZE, styles } from './LevelGauge.styles';
+import { styles } from './LevelGauge.styles';
 
+const GAUGE_SIZE = 84;
+const NARROW_GAUGE_SIZE = 64;
 const STROKE_WIDTH = 9;
 const CENTER = GAUGE_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -29,11 +32,15 @@ interface LevelGaugeProps {
 
 /** A dial around an icon, sized for the picture of a DetailHero. */
 export function LevelGauge({ fraction, color, icon: Icon }: LevelGaugeProps) {
+  const size = useIsNarrowLayout() ? NARROW_GAUGE_SIZE : GAUGE_SIZE;
+  // Large text needs the whole width of the hero.
+  if (useIsStackedLayout()) return null;
   return (
     <View style={styles.gauge}>
       <Svg
-        width={GAUGE_SIZE}
-        height={GAUGE_SIZE}
+        width={size}
+        height={size}
+        viewBox={`0 0 ${GAUGE_SIZE} ${GAUGE_SIZE}`}
         fill="none"
         strokeWidth={STROKE_WIDTH}
         strokeLinecap="round"
@@ -42,7 +49,7 @@ export function LevelGauge({ fraction, color, icon: Icon }: LevelGaugeProps) {
         {fraction > 0 && <Path d={buildArcPath(fraction)} stroke={color} />}
       </Svg>
       <View style={styles.icon}>
-        <Icon size={32} color={colors.text} />
+        <Icon size={size * 0.38} color={colors.text} />
       </View>
     </View>
   );

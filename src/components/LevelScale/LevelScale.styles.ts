@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
+  scale: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: 3, paddingTop: 6 },
   segment: { flex: 1, gap: spacing.sm },
   track: { height: 10, borderRadius: radius.full },

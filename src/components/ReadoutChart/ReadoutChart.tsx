@@ -1,10 +1,9 @@
-import { useState } from 'react';
-
 import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { StatRow, type Stat } from '../StatRow/StatRow';
 import type { ChartSpec } from '../TimeChart/chartSpec';
 import { TimeChart } from '../TimeChart/TimeChart';
+import { useChartCursor } from './useChartCursor';
 
 const PLOT_HEIGHT = 180;
 
@@ -32,10 +31,7 @@ export function ReadoutChart<Point extends { time: number }>({
   getReadout,
   spokenLabel,
 }: ReadoutChartProps<Point>) {
-  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
-  // `points` gets shorter as time passes.
-  const selectedIndex = Math.min(requestedIndex, points.length - 1);
-  const point = points[selectedIndex];
+  const { point, buildCursor } = useChartCursor(points, points[initialIndex] ?? points[0]);
   if (!point) return null;
 
   const { title, stats, markerValue } = getReadout(point);
@@ -50,13 +46,7 @@ export function ReadoutChart<Point extends { time: number }>({
         spec={spec}
         height={PLOT_HEIGHT}
         spokenLabel={spokenLabel}
-        cursor={{
-          times: points.map(({ time }) => time),
-          selectedIndex,
-          onSelect: setRequestedIndex,
-          markers: [{ key: 'selected', value: markerValue }],
-          spokenValue: `${title}: ${spokenStats.join(', ')}`,
-        }}
+        cursor={buildCursor(markerValue, `${title}: ${spokenStats.join(', ')}`)}
       />
     </>
   );

@@ -48,6 +48,7 @@ export const airQuality = defineStrings({
     spokenConcentration: { one: '1 microgram per cubic metre', other: '%{count} micrograms per cubic metre' },
     mainPollutant:
       'The worst pollutant sets the index: at this hour, %{pollutant}. These are model forecasts, so a busy street can be worse.',
+    pollutants: 'Pollutants',
     adviceTitle: 'What it means',
     advice: {
       good: 'The air is clean. Enjoy your usual outdoor activities.',
@@ -107,6 +108,7 @@ export const airQuality = defineStrings({
     },
     mainPollutant:
       'Indeksin määrää pahin epäpuhtaus: tällä tunnilla %{pollutant}. Luvut ovat malliennusteita, joten vilkkaalla kadulla ilma voi olla huonompaa.',
+    pollutants: 'Epäpuhtaudet',
     adviceTitle: 'Mitä tämä tarkoittaa',
     advice: {
       good: 'Ilma on puhdasta. Voit ulkoilla huoletta.',

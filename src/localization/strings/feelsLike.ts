@@ -30,7 +30,7 @@ export const feelsLike = defineStrings({
     },
     dewPointTitle: 'Dew point %{temperature}',
     dewPointNote:
-      'Dew or fog forms when the air cools to %{temperature}. The higher the dew point, the muggier it feels.',
+      'Moisture condenses when the air cools to %{temperature}. The higher the dew point, the muggier it feels.',
     dampNote: 'The air is close to its dew point, so fog, dew or hoar frost forms easily.',
     chartTitle: 'Next 24 hours (%{unit})',
   },
@@ -63,7 +63,7 @@ export const feelsLike = defineStrings({
     },
     dewPointTitle: 'Kastepiste %{temperature}',
     dewPointNote:
-      'Kastetta tai sumua syntyy, kun ilma jäähtyy lukemaan %{temperature}. Mitä korkeampi kastepiste, sitä hiostavampi sää.',
+      'Kosteus tiivistyy, kun ilma jäähtyy lukemaan %{temperature}. Mitä korkeampi kastepiste, sitä hiostavampi sää.',
     dampNote: 'Ilma on lähellä kastepistettään, joten sumua, kastetta tai kuuraa syntyy herkästi.',
     chartTitle: 'Seuraavat 24 tuntia (%{unit})',
   },

@@ -9,7 +9,7 @@ export const frost = defineStrings({
     headline: { likely: 'Likely %{night}', possible: 'Possible %{night}', everyNight: 'Likely every night' },
     sentence: {
       lowest: 'The ground cools to %{temperature} by about %{time}',
-      earlier: 'Ground down to %{temperature}. Possible %{night} too.',
+      earlier: 'Down to %{temperature}. Possible as early as %{night}.',
       everyNight: 'The ground freezes nightly, down to %{temperature} %{night}',
       unlikely: {
         one: 'The ground stays at %{temperature} or more for one night',
@@ -19,7 +19,7 @@ export const frost = defineStrings({
     },
     phrase: { morning: 'this morning', tonight: 'tonight', later: '%{evening} night' },
     column: { morning: 'Morning', tonight: 'Tonight', later: '%{evening}' },
-    caption: 'Ground frost, next %{count} nights',
+    caption: 'Frost in the next %{count} nights',
     chartTitle: 'Ground temperature (%{unit})',
     chartNote:
       'Nights are shaded. Frost is likely at %{likely} or below, and possible at %{possible} or below.',

@@ -15,6 +15,7 @@ export const pollen = defineStrings({
     level: { none: 'None', low: 'Low', moderate: 'Moderate', high: 'High' },
     levelPhrase: '%{level} level',
     noneReported: 'None reported',
+    mainSpecies: 'Mostly %{species}. %{source}',
     allSpecies: 'All species',
     period: { observed: 'Observed', forecast: 'Forecast' },
     source: {
@@ -53,6 +54,7 @@ export const pollen = defineStrings({
     level: { none: 'Ei lainkaan', low: 'Vähäinen', moderate: 'Kohtalainen', high: 'Runsas' },
     levelPhrase: '%{level} määrä',
     noneReported: 'Ei siitepölyä',
+    mainSpecies: 'Eniten: %{species}. %{source}',
     allSpecies: 'Kaikki lajit',
     period: { observed: 'Havainto', forecast: 'Ennuste' },
     source: {

@@ -1,6 +1,3 @@
-import { View } from 'react-native';
-
-import { StatRow } from '../../components/StatRow/StatRow';
 import type { AirQualityForecast } from '../../domain/airQuality';
 import { HOUR_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -17,7 +14,6 @@ import {
 import { AirQualityScale } from './AirQualityScale';
 import { formatConcentration } from './formatConcentration';
 import { AIR_QUALITY_PROVIDER_IDS, useAirQuality } from './useAirQuality';
-import { styles } from './AirQualityCard.styles';
 
 export function AirQualityCard({ place }: QuickViewProps) {
   const remoteData = useAirQuality(place);
@@ -47,12 +43,7 @@ export function AirQualityCard({ place }: QuickViewProps) {
       headline: `${translate(`airQuality.level.${current.level}`)} · ${formatNumber(current.index)}`,
       headlineColor: LEVEL_COLORS[current.level],
       sentence: describeTrend(current, hours, localizer),
-      picture: (
-        <View style={styles.picture}>
-          <AirQualityScale hour={current} />
-          <StatRow stats={stats} />
-        </View>
-      ),
+      picture: <AirQualityScale hour={current} stats={stats} />,
     };
   }
 

@@ -1,16 +1,17 @@
 import Leaf from 'lucide-react-native/icons/leaf';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { LevelGauge } from '../../components/LevelScale/LevelGauge';
+import { useChartCursor } from '../../components/ReadoutChart/useChartCursor';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { TimeChart } from '../../components/TimeChart/TimeChart';
 import type { AirQualityForecast } from '../../domain/airQuality';
 import { HOUR_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { capitalize } from '../../localization/timeFormatters';
+import { BAR_CENTER_MS, formatCursorTime } from '../chartParts';
 import { DetailHero } from '../frame/DetailHero';
+import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
@@ -31,22 +32,15 @@ const CHART_HEIGHT = 150;
 
 function AirQualitySections({ forecast }: { forecast: AirQualityForecast }) {
   const localizer = useLocalizer();
-  const { translate, formatNumber, formatDayTime } = localizer;
+  const { translate, formatNumber } = localizer;
   const now = useNow(HOUR_MS);
   const hours = useMemo(() => getUpcomingHours(forecast, now), [forecast, now]);
   const spec = useMemo(() => buildAirQualityChart(hours, now, localizer), [hours, now, localizer]);
-  const [selectedTime, setSelectedTime] = useState<number>();
   const [current] = hours;
-  if (!current) {
-    return (
-      <DetailSection>
-        <StateMessage icon={Leaf} message={translate('airQuality.noCurrentData')} />
-      </DetailSection>
-    );
-  }
+  const { point: hour, buildCursor } = useChartCursor(hours, current, BAR_CENTER_MS);
+  if (!current || !hour) return <DetailMessage message={translate('airQuality.noCurrentData')} />;
 
-  const hour = hours.find(({ time }) => time === selectedTime) ?? current;
-  const timeLabel = hour === current ? translate('calendar.now') : capitalize(formatDayTime(hour.time, now));
+  const timeLabel = formatCursorTime(hour.time, current.time, localizer);
   const levelLabel = translate(`airQuality.level.${hour.level}`);
   const readings = getPollutantReadings(forecast, hour.time);
   const mainPollutant = findMainPollutant(readings);
@@ -68,16 +62,17 @@ function AirQualitySections({ forecast }: { forecast: AirQualityForecast }) {
           spec={spec}
           height={CHART_HEIGHT}
           spokenLabel={translate('airQuality.indexName')}
-          cursor={{
-            times: hours.map(({ time }) => time + HOUR_MS / 2),
-            selectedIndex: hours.indexOf(hour),
-            onSelect: (hourIndex) => setSelectedTime(hours[hourIndex]?.time),
-            markers: [{ key: 'index', value: hour.index }],
-            spokenValue: `${timeLabel}: ${formatNumber(hour.index)}, ${levelLabel}`,
-          }}
+          cursor={buildCursor(hour.index, `${timeLabel}: ${formatNumber(hour.index)}, ${levelLabel}`)}
         />
       </DetailSection>
+      <DetailSection
+        title={translate('airQuality.adviceTitle')}
+        note={translate(`airQuality.advice.${hour.level}`)}
+      >
+        <AirQualityScale hour={hour} />
+      </DetailSection>
       <RowGroup
+        title={`${translate('airQuality.pollutants')} · ${timeLabel}`}
         note={
           mainPollutant &&
           translate('airQuality.mainPollutant', {
@@ -89,20 +84,13 @@ function AirQualitySections({ forecast }: { forecast: AirQualityForecast }) {
           <PollutantRow key={reading.pollutant} reading={reading} />
         ))}
       </RowGroup>
-      <DetailSection
-        title={translate('airQuality.adviceTitle')}
-        note={translate(`airQuality.advice.${hour.level}`)}
-      >
-        <AirQualityScale hour={hour} />
-      </DetailSection>
     </>
   );
 }
 
 export function AirQualityDetail({ place }: QuickViewProps) {
-  const remoteData = useAirQuality(place);
   return (
-    <QuickViewDetail remoteData={remoteData} providerIds={AIR_QUALITY_PROVIDER_IDS}>
+    <QuickViewDetail remoteData={useAirQuality(place)} providerIds={AIR_QUALITY_PROVIDER_IDS}>
       {(forecast) => <AirQualitySections forecast={forecast} />}
     </QuickViewDetail>
   );

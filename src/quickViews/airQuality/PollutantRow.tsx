@@ -1,11 +1,9 @@
-import { View } from 'react-native';
-
 import { Row } from '../../components/Row/Row';
+import { Swatch } from '../../components/Swatch/Swatch';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
 import { getAirQualityLevel, LEVEL_COLORS, type PollutantReading } from './airQualityHours';
 import { formatConcentration } from './formatConcentration';
-import { styles } from './PollutantRow.styles';
 
 export function PollutantRow({
   reading: { pollutant, concentration, index },
@@ -20,9 +18,7 @@ export function PollutantRow({
   const { value, spokenValue } = formatConcentration(concentration, localizer);
   return (
     <Row
-      leading={
-        <View style={[styles.swatch, { backgroundColor: level ? LEVEL_COLORS[level] : colors.outline }]} />
-      }
+      leading={<Swatch color={level ? LEVEL_COLORS[level] : colors.outline} />}
       title={name}
       subtitle={`${translate(`airQuality.formula.${pollutant}`)} · ${levelLabel}`}
       value={value}

@@ -1,7 +1,10 @@
+import { range } from 'd3-array';
+
 import { buildHourTicks } from '../../components/TimeChart/chartAxes';
 import type { ChartSpec } from '../../components/TimeChart/chartSpec';
 import { HOUR_MS } from '../../domain/time';
 import type { Localizer } from '../../localization/localizer';
+import { buildFixedAxis } from '../chartParts';
 import { INDEX_PER_LEVEL, LEVEL_COLORS, MAX_SCALE_INDEX, type AirQualityHour } from './airQualityHours';
 
 /** Clean air stays in the lower half of the chart. */
@@ -16,16 +19,10 @@ export function buildAirQualityChart(
   const timeRange = { start, end: start + hours.length * HOUR_MS };
   const highestIndex = Math.max(MIN_AXIS_MAXIMUM, ...hours.map((hour) => hour.index));
   const tickStep = INDEX_PER_LEVEL * Math.ceil(highestIndex / (MAX_SCALE_INDEX + INDEX_PER_LEVEL));
-  const maximum = Math.ceil(highestIndex / tickStep) * tickStep;
-  const tickValues = Array.from({ length: maximum / tickStep + 1 }, (_, tickIndex) => tickIndex * tickStep);
   return {
     timeRange,
     timeTicks: buildHourTicks(timeRange, localizer),
-    valueAxis: {
-      minimum: 0,
-      maximum,
-      ticks: tickValues.map((value) => ({ value, label: localizer.formatNumber(value) })),
-    },
+    valueAxis: buildFixedAxis(range(0, highestIndex + tickStep, tickStep)),
     layers: [
       {
         kind: 'bars',

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { ColumnChart } from '../../components/ColumnChart/ColumnChart';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { CARD_PICTURE_HEIGHT, QuickViewCard, type CardContent } from '../frame/QuickViewCard';
@@ -8,7 +6,6 @@ import { buildKpColumns, getChanceTextColor } from './auroraCharts';
 import { describeTonight, formatAuroraHeadline } from './auroraText';
 import { MagnetometerScale } from './MagnetometerScale';
 import { AURORA_PROVIDER_IDS, useAurora, type AuroraData } from './useAurora';
-import { styles } from './AuroraCard.styles';
 
 /** The picture's height without the labels under the columns. */
 const COLUMN_HEIGHT = CARD_PICTURE_HEIGHT - 22;
@@ -36,9 +33,7 @@ export function AuroraCard({ place, forecast }: QuickViewProps) {
       sentence: sentences.join(' ').trim(),
       picture:
         magnetometer && !hasKp ? (
-          <View style={styles.picture}>
-            <MagnetometerScale magnetometer={magnetometer} />
-          </View>
+          <MagnetometerScale magnetometer={magnetometer} />
         ) : (
           <ColumnChart
             columns={buildKpColumns(hours, localizer)}

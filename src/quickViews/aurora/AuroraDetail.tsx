@@ -41,14 +41,10 @@ function NightRow({ night }: { night: AuroraNight }) {
 }
 
 function AuroraSections({ data, place }: { data: AuroraData; place: Place }) {
-  const { tonight, nights, hours, magnetometer, failure, now } = data;
+  const { tonight, laterNights, hours, magnetometer, failure, now } = data;
   const localizer = useLocalizer();
   const { translate, formatDistance } = localizer;
 
-  // A night is listed only when the outlook and the Kp forecast reach its end.
-  const laterNights = nights.filter(
-    (night) => night !== tonight && night.hours.every((hour) => hour.kp !== null && hour !== hours.at(-1)),
-  );
   return (
     <>
       {failure && (
@@ -88,9 +84,8 @@ function AuroraSections({ data, place }: { data: AuroraData; place: Place }) {
 }
 
 export function AuroraDetail({ place, forecast }: QuickViewProps) {
-  const remoteData = useAurora({ place, forecast });
   return (
-    <QuickViewDetail remoteData={remoteData} providerIds={AURORA_PROVIDER_IDS}>
+    <QuickViewDetail remoteData={useAurora({ place, forecast })} providerIds={AURORA_PROVIDER_IDS}>
       {(data) => <AuroraSections data={data} place={place} />}
     </QuickViewDetail>
   );

@@ -1,10 +1,12 @@
 import { range } from 'd3-array';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { MAX_CLEAR_CLOUD_PCT, type AuroraHour, type Chance } from './auroraOutlook';
 
 const SIZE = 88;
+const NARROW_SIZE = 64;
 const RAY_COUNT = 17;
 const CURTAIN_OPACITIES: Record<Chance, number> = { unknown: 0, unlikely: 0, possible: 0.6, likely: 1 };
 const STARS = [
@@ -23,8 +25,10 @@ const CLOUD_PATH = 'M20 56 a8 8 0 0 1 2 -16 a13 13 0 0 1 25 -4 a10 10 0 0 1 15 6
 
 /** A round view of the sky in tonight's best hour. Without a `bestHour` the night is bright. */
 export function AuroraSky({ bestHour }: { bestHour: AuroraHour | undefined }) {
+  const size = useIsNarrowLayout() ? NARROW_SIZE : SIZE;
+  if (useIsStackedLayout()) return null;
   return (
-    <Svg width={SIZE} height={SIZE}>
+    <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
       <Defs>
         <LinearGradient id="ray" x1="0" y1="0" x2="0" y2="1">
           <Stop offset={0} stopColor={colors.level.severe} stopOpacity={0} />

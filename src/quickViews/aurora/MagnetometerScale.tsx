@@ -1,7 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
 import { LevelScale } from '../../components/LevelScale/LevelScale';
-import { StatRow } from '../../components/StatRow/StatRow';
 import type { WithDistance } from '../../domain/coordinates';
 import type { Magnetometer } from '../../domain/spaceWeather';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -14,23 +13,19 @@ export function MagnetometerScale({ magnetometer }: { magnetometer: WithDistance
   const { name, distanceKm, measuredAt, rIndex, lowerLimit, upperLimit } = magnetometer;
   const getPosition = scaleLinear([0, lowerLimit, upperLimit, 2 * upperLimit], [0, 1, 2, 3]);
   return (
-    <>
-      <LevelScale
-        segments={[
-          { label: translate('aurora.activity.low'), color: CHANCE_COLORS.unlikely },
-          { label: translate('aurora.activity.moderate'), color: CHANCE_COLORS.possible },
-          { label: translate('aurora.activity.high'), color: CHANCE_COLORS.likely },
-        ]}
-        position={getPosition(rIndex)}
-        spokenLabel={`${translate('aurora.activityTitle')}: ${translate(`aurora.activity.${getMeasuredActivity(magnetometer)}`)}`}
-      />
-      <StatRow
-        stats={[
-          { label: translate('aurora.rIndex'), value: formatNumber(rIndex) },
-          { label: name, value: formatDistance(distanceKm), spokenValue: formatSpokenDistance(distanceKm) },
-          { label: translate('aurora.measuredAt'), value: formatTime(measuredAt) },
-        ]}
-      />
-    </>
+    <LevelScale
+      segments={[
+        { label: translate('aurora.activity.low'), color: CHANCE_COLORS.unlikely },
+        { label: translate('aurora.activity.moderate'), color: CHANCE_COLORS.possible },
+        { label: translate('aurora.activity.high'), color: CHANCE_COLORS.likely },
+      ]}
+      position={getPosition(rIndex)}
+      spokenLabel={`${translate('aurora.activityTitle')}: ${translate(`aurora.activity.${getMeasuredActivity(magnetometer)}`)}`}
+      stats={[
+        { label: translate('aurora.rIndex'), value: formatNumber(rIndex) },
+        { label: name, value: formatDistance(distanceKm), spokenValue: formatSpokenDistance(distanceKm) },
+        { label: translate('aurora.measuredAt'), value: formatTime(measuredAt) },
+      ]}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { findHourRanges, HOUR_MS } from '../../domain/time';
 import type { Localizer } from '../../localization/localizer';
 import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
+import { BAR_CENTER_MS, buildFixedAxis } from '../chartParts';
 import { compareHours, type AuroraHour, type Chance, type KpThresholds } from './auroraOutlook';
 
 export const CHANCE_COLORS: Record<Chance, string> = {
@@ -18,7 +19,6 @@ export const CHANCE_COLORS: Record<Chance, string> = {
 };
 
 const COLUMN_COUNT = 8;
-const MAX_KP = 9;
 /** Kp 0 is a value, so it keeps a visible bar. */
 const MIN_BAR_KP = 0.15;
 
@@ -63,19 +63,14 @@ export function buildAuroraCharts(
     timeTicks: buildHourTicks(timeRange, localizer),
     shadedRanges: findHourRanges(hours, (hour) => hour.isDark),
   };
-  const buildAxis = (maximum: number, tickValues: number[]) => ({
-    minimum: 0,
-    maximum,
-    ticks: tickValues.map((value) => ({ value, label: String(value) })),
-  });
   const bars = hours.flatMap(({ time, kp, chance }) =>
     kp === null ? [] : { time, value: Math.max(MIN_BAR_KP, kp), color: CHANCE_COLORS[chance] },
   );
-  const cloudPoints = hours.map(({ time, cloudPct }) => ({ time: time + HOUR_MS / 2, value: cloudPct }));
+  const cloudPoints = hours.map(({ time, cloudPct }) => ({ time: time + BAR_CENTER_MS, value: cloudPct }));
   return {
     kp: {
       ...timeAxis,
-      valueAxis: buildAxis(MAX_KP, [0, 3, 6, MAX_KP]),
+      valueAxis: buildFixedAxis([0, 3, 6, 9]),
       layers: [
         { kind: 'bars', bars, durationMs: HOUR_MS },
         { kind: 'rule', value: thresholds.high, color: colors.textSecondary },
@@ -83,7 +78,7 @@ export function buildAuroraCharts(
     },
     cloud: {
       ...timeAxis,
-      valueAxis: buildAxis(100, [0, 50, 100]),
+      valueAxis: buildFixedAxis([0, 50, 100]),
       layers: [
         {
           kind: 'band',

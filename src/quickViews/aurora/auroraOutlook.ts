@@ -10,6 +10,7 @@ import {
   findHourRanges,
   floorToHour,
   getLocalDayNumber,
+  getLocalTime,
   HOUR_MS,
   MINUTE_MS,
   type TimeRange,
@@ -24,6 +25,8 @@ const MAX_MEASUREMENT_AGE_MS = 30 * MINUTE_MS;
 /** The end of nautical twilight. */
 const DARK_SUN_ALTITUDE_DEG = -12;
 const OUTLOOK_HOUR_COUNT = 72;
+/** From this local hour, a night that has no chance left is no longer "tonight". */
+const MORNING_START_HOUR = 4;
 const MAX_BRIGHT_SEASON_DAY_COUNT = 200;
 
 /** `moderate`: auroras can be low in the north. `high`: they can be overhead. */
@@ -65,9 +68,10 @@ export interface AuroraOutlook {
   magnetometer: WithDistance<Magnetometer> | undefined;
   /** Consecutive hours from the current one. */
   hours: AuroraHour[];
-  nights: AuroraNight[];
   /** Undefined when the next 24 hours have no darkness. */
   tonight: AuroraNight | undefined;
+  /** The nights after `tonight` whose every hour has a Kp forecast. */
+  laterNights: AuroraNight[];
 }
 
 export interface AuroraInputs {
@@ -136,6 +140,13 @@ function buildNight(hours: AuroraHour[]): AuroraNight[] {
   return bestRange ? [{ hours, bestHour, bestRange }] : [];
 }
 
+function findTonight(nights: readonly AuroraNight[], now: number, timeZone: string) {
+  const [first, second] = nights.filter((night) => night.hours.some((hour) => hour.time < now + DAY_MS));
+  const { hour } = getLocalTime(now, timeZone);
+  const isMorning = hour >= MORNING_START_HOUR && hour < 12;
+  return second && isMorning && first?.bestHour.chance === 'unlikely' ? second : first;
+}
+
 export function buildAuroraOutlook({
   place,
   kpIntervals,
@@ -167,6 +178,10 @@ export function buildAuroraOutlook({
     hours.filter((hour) => hour.isDark),
     (hour) => getLocalDayNumber(hour.time - DAY_MS / 2, place.timeZone),
   ).flatMap(([, nightHours]) => buildNight(nightHours));
-  const tonight = nights.find((night) => night.hours.some((hour) => hour.time < now + DAY_MS));
-  return { thresholds, magnetometer, hours, nights, tonight };
+  const tonight = findTonight(nights, now, place.timeZone);
+  // A night that includes the last hour may continue beyond the outlook.
+  const laterNights = nights
+    .slice(tonight ? nights.indexOf(tonight) + 1 : 0)
+    .filter((night) => night.hours.every((hour) => hour.kp !== null && hour !== hours.at(-1)));
+  return { thresholds, magnetometer, hours, tonight, laterNights };
 }

@@ -23,21 +23,19 @@ export function describeNight({ bestHour, bestRange }: AuroraNight, localizer: L
   const { translate, formatTime, formatPercent } = localizer;
   const { chance, activity, kp, isMeasured, cloudPct } = bestHour;
   if (chance === 'unknown') return translate('aurora.noKp');
-  if (activity === 'low') return translate('aurora.tooQuiet');
+  const isForecast = kp !== null && !isMeasured;
   if (chance === 'unlikely') {
-    return kp === null || isMeasured
-      ? translate('aurora.tooCloudy')
-      : translate('aurora.tooCloudyForKp', { kp });
+    const reason = activity === 'low' ? 'tooQuiet' : 'tooCloudy';
+    return isForecast ? translate(`aurora.${reason}ForKp`, { kp }) : translate(`aurora.${reason}`);
   }
 
-  const activityText =
-    isMeasured || kp === null
-      ? translate('aurora.measuredNow')
-      : translate(activity === 'high' ? 'aurora.bestHours' : 'aurora.horizonHours', {
-          kp,
-          start: formatTime(bestRange.start),
-          end: formatTime(bestRange.end),
-        });
+  const activityText = isForecast
+    ? translate(activity === 'high' ? 'aurora.bestHours' : 'aurora.horizonHours', {
+        kp,
+        start: formatTime(bestRange.start),
+        end: formatTime(bestRange.end),
+      })
+    : translate('aurora.measuredNow');
   if (cloudPct === null) return translate('aurora.unknownCloud', { activity: activityText });
   return translate(cloudPct > MAX_CLEAR_CLOUD_PCT ? 'aurora.muchCloud' : 'aurora.littleCloud', {
     activity: activityText,

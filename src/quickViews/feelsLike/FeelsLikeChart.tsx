@@ -9,8 +9,8 @@ import { isPresent } from '../../domain/numbers';
 import { findHourRanges } from '../../domain/time';
 import { convertTemperature } from '../../domain/units';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { useNow } from '../../hooks/useNow';
 import type { Localizer } from '../../localization/localizer';
+import { formatCursorTime } from '../chartParts';
 import { DetailSection } from '../frame/DetailSection';
 import { buildTemperatureAxis, buildTemperatureStat } from '../temperatureChart';
 import { TEMPERATURE_COLORS } from './comfort';
@@ -64,8 +64,7 @@ function buildChart(hours: readonly ForecastHour[], localizer: Localizer) {
 /** The feels-like temperature, the air temperature and the dew point over the next 24 hours. */
 export function FeelsLikeChart({ hours }: { hours: readonly ForecastHour[] }) {
   const localizer = useLocalizer();
-  const { translate, units, formatDayLabel, formatTime } = localizer;
-  const now = useNow();
+  const { translate, units } = localizer;
   const { points, spec } = useMemo(
     () => buildChart(hours.slice(0, POINT_COUNT), localizer),
     [hours, localizer],
@@ -76,7 +75,7 @@ export function FeelsLikeChart({ hours }: { hours: readonly ForecastHour[] }) {
 
   function getReadout(weather: ConsensusPoint): Readout {
     return {
-      title: `${formatDayLabel(weather.time, now)} ${formatTime(weather.time)}`,
+      title: formatCursorTime(weather.time, spec.timeRange.start, localizer),
       stats: SERIES.map(({ label, getTempC, color }) => ({
         ...buildTemperatureStat(translate(label), getTempC(weather), localizer),
         color,

@@ -2,10 +2,10 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { LevelScale } from '../../components/LevelScale/LevelScale';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import {
   computeFeelsLikeC,
   computeHumidityEffectC,
@@ -17,10 +17,11 @@ import { useForecastData } from '../../hooks/useForecastData';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
 import { DetailHero } from '../frame/DetailHero';
+import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
-import { buildTemperatureStat } from '../temperatureChart';
+import { buildTemperatureStat, getTemperatureGauge } from '../temperatureChart';
 import {
   buildEffectStat,
   classifyComfort,
@@ -104,7 +105,7 @@ export function FeelsLikeDetail({ place, forecast }: QuickViewProps) {
 
   function renderContent() {
     const weather = forecast.hours[0]?.consensus;
-    if (!weather) return <StateMessage icon={Thermometer} message={translate('feelsLike.empty')} />;
+    if (!weather) return <DetailMessage message={translate('feelsLike.empty')} />;
     const feelsLikeC = computeFeelsLikeC(weather);
     return (
       <>
@@ -113,10 +114,11 @@ export function FeelsLikeDetail({ place, forecast }: QuickViewProps) {
           value={formatDegrees(feelsLikeC)}
           spokenValue={formatSpokenDegrees(feelsLikeC)}
           description={describeCause(weather, localizer)}
+          picture={<LevelGauge {...getTemperatureGauge(feelsLikeC)} icon={Thermometer} />}
         />
+        <FeelsLikeChart hours={forecast.hours} />
         <EffectRows weather={weather} />
         <DewPointSection weather={weather} />
-        <FeelsLikeChart hours={forecast.hours} />
       </>
     );
   }

@@ -5,10 +5,9 @@ import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../localization/timeFormatters';
 import { CARD_PICTURE_HEIGHT, QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import type { QuickViewProps } from '../QuickView';
-import { describeFrost, describeNight, formatNight, RISK_COLORS } from './frostText';
+import { describeFrost, describeNight, formatNight, RISK_COLORS, SUMMARY_NIGHT_COUNT } from './frostText';
 import { useGroundTemperatures } from './useGroundTemperatures';
 
-const NIGHT_COUNT = 5;
 /** The column labels take the rest. */
 const BAR_AREA_HEIGHT = CARD_PICTURE_HEIGHT - 24;
 
@@ -19,7 +18,7 @@ export function FrostCard({ place }: QuickViewProps) {
 
   /** `value` stays in °C, so that the bars start at the freezing point in both units. */
   function buildColumn(night: FrostNight): Column {
-    const { lowest, value, spokenLabel } = describeNight(night, 0, now, localizer);
+    const { lowest, value, spokenLabel } = describeNight(night, now, localizer);
     return {
       key: night.dayNumber,
       label: capitalize(formatNight(night, 'column', now, localizer)),
@@ -31,7 +30,7 @@ export function FrostCard({ place }: QuickViewProps) {
   }
 
   function getContent(temperatures: GroundTemperature[]): CardContent {
-    const nights = summarizeFrostNights(temperatures, place.timeZone, now, NIGHT_COUNT);
+    const nights = summarizeFrostNights(temperatures, place.timeZone, now, SUMMARY_NIGHT_COUNT);
     if (nights.every((night) => night.risk === 'unknown'))
       return { emptyMessage: localizer.translate('frost.empty') };
     const { risk, headline, sentence } = describeFrost(nights, now, localizer);

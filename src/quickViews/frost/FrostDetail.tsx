@@ -2,21 +2,22 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo } from 'react';
 
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { summarizeFrostNights, type GroundTemperature } from '../../domain/frost';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { colors } from '../../styles/tokens';
 import { DetailHero } from '../frame/DetailHero';
+import { DetailMessage } from '../frame/DetailMessage';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
-import { describeFrost, describeNight, RISK_COLORS } from './frostText';
+import { describeFrost, describeNight, RISK_COLORS, SUMMARY_NIGHT_COUNT } from './frostText';
 import { GroundTemperatureChart } from './GroundTemperatureChart';
 import { useGroundTemperatures } from './useGroundTemperatures';
 
 const NIGHT_COUNT = 7;
+const GAUGE_FRACTIONS = { unknown: 0, unlikely: 0.15, possible: 0.5, likely: 1 };
 
 function FrostSections({ temperatures }: { temperatures: readonly GroundTemperature[] }) {
   const localizer = useLocalizer();
@@ -27,22 +28,27 @@ function FrostSections({ temperatures }: { temperatures: readonly GroundTemperat
     [temperatures, timeZone, now],
   );
   if (nights.every((night) => night.risk === 'unknown'))
-    return <StateMessage icon={Snowflake} message={translate('frost.empty')} />;
+    return <DetailMessage message={translate('frost.empty')} />;
 
-  const summary = describeFrost(nights, now, localizer);
-  const RiskIcon = summary.risk === 'unlikely' ? Sprout : Snowflake;
+  const summary = describeFrost(nights.slice(0, SUMMARY_NIGHT_COUNT), now, localizer);
   return (
     <>
       <DetailHero
-        caption={translate('frost.caption', { count: NIGHT_COUNT })}
+        caption={translate('frost.caption', { count: SUMMARY_NIGHT_COUNT })}
         value={summary.headline}
         description={summary.sentence}
-        picture={<RiskIcon size={48} color={colors.textOnGradient} strokeWidth={1.5} />}
+        picture={
+          <LevelGauge
+            fraction={GAUGE_FRACTIONS[summary.risk]}
+            color={RISK_COLORS[summary.risk]}
+            icon={summary.risk === 'unlikely' ? Sprout : Snowflake}
+          />
+        }
       />
       <GroundTemperatureChart temperatures={temperatures} nights={nights} now={now} />
       <RowGroup title={translate('frost.nights')} note={translate('frost.nightsNote')}>
         {nights.map((night) => {
-          const { lowest, name, risk, value, spokenLabel } = describeNight(night, 1, now, localizer);
+          const { lowest, name, risk, value, spokenLabel } = describeNight(night, now, localizer);
           return (
             <Row
               key={night.dayNumber}

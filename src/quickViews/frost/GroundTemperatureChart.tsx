@@ -91,10 +91,7 @@ export function GroundTemperatureChart({ temperatures, nights, now }: GroundTemp
       <ReadoutChart
         spec={spec}
         points={points}
-        initialIndex={Math.max(
-          0,
-          points.findIndex(({ time }) => time === nights[0]?.lowest?.time),
-        )}
+        initialIndex={points.findIndex(({ time }) => time === nights[0]?.lowest?.time)}
         getReadout={getReadout}
         spokenLabel={title}
       />

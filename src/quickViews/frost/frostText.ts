@@ -7,12 +7,18 @@ import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 
+/** Whole degrees would show 0.3 °C as 0°, which is in another risk class. */
+const DECIMAL_COUNT = 1;
+
 export const RISK_COLORS: Record<FrostRisk, string> = {
   likely: colors.level.poor,
   possible: colors.level.moderate,
   unlikely: colors.level.good,
   unknown: colors.textSecondary,
 };
+
+/** The nights that the headline covers, on the card and in the detail alike. */
+export const SUMMARY_NIGHT_COUNT = 5;
 
 interface FrostSummary {
   risk: FrostRisk;
@@ -36,17 +42,17 @@ export function formatNight(
 }
 
 /** The minimum of a night with an unknown risk is not shown: a missing hour can be colder. */
-export function describeNight(night: FrostNight, decimalCount: number, now: number, localizer: Localizer) {
+export function describeNight(night: FrostNight, now: number, localizer: Localizer) {
   const { translate, formatDegrees, formatSpokenDegrees } = localizer;
   const lowest = night.risk === 'unknown' ? null : night.lowest;
   const name = capitalize(formatNight(night, 'phrase', now, localizer));
   const risk = translate(`frost.risk.${night.risk}`);
-  const spokenValue = lowest ? formatSpokenDegrees(lowest.tempC, decimalCount) : translate('common.noData');
+  const spokenValue = lowest ? formatSpokenDegrees(lowest.tempC, DECIMAL_COUNT) : translate('common.noData');
   return {
     lowest,
     name,
     risk,
-    value: lowest ? formatDegrees(lowest.tempC, decimalCount) : MISSING_VALUE,
+    value: lowest ? formatDegrees(lowest.tempC, DECIMAL_COUNT) : MISSING_VALUE,
     spokenLabel: `${name}: ${spokenValue}. ${translate('frost.title')}: ${risk}`,
   };
 }
@@ -68,7 +74,7 @@ function describeFrostFreeNights(
     headline: translate(`frost.risk.${risk}`),
     sentence: lowest
       ? translate('frost.sentence.unlikely', {
-          temperature: formatDegrees(lowest.tempC),
+          temperature: formatDegrees(lowest.tempC, DECIMAL_COUNT),
           count: knownNights.length,
         })
       : translate('frost.sentence.unknown'),
@@ -86,7 +92,7 @@ export function describeFrost(
   const coldestNight = findColdestNight(nights);
   if (coldestNight?.lowest && nights.every((night) => night.risk === 'likely')) {
     const values = {
-      temperature: formatDegrees(coldestNight.lowest.tempC),
+      temperature: formatDegrees(coldestNight.lowest.tempC, DECIMAL_COUNT),
       night: formatPhrase(coldestNight),
     };
     return {
@@ -102,7 +108,7 @@ export function describeFrost(
   if (!headlineNight?.lowest) return describeFrostFreeNights(nights, localizer);
 
   const risk = firstLikelyNight ? 'likely' : 'possible';
-  const temperature = formatDegrees(headlineNight.lowest.tempC);
+  const temperature = formatDegrees(headlineNight.lowest.tempC, DECIMAL_COUNT);
   return {
     risk,
     headline: translate(`frost.headline.${risk}`, { night: formatPhrase(headlineNight) }),

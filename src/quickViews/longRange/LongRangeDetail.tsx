@@ -1,20 +1,20 @@
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo } from 'react';
 
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { ReadoutChart, type Readout } from '../../components/ReadoutChart/ReadoutChart';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { convertTemperature } from '../../domain/units';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import { DetailHero } from '../frame/DetailHero';
+import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
-import { buildTemperatureStat } from '../temperatureChart';
+import { buildTemperatureStat, getTemperatureGauge } from '../temperatureChart';
 import { describeOutlook, describeRange, type Outlook, type OutlookDay } from './outlook';
 import { buildOutlookSpec } from './outlookChart';
 import { useOutlook } from './useOutlook';
@@ -24,16 +24,16 @@ const TREND_ICONS = { warming: TrendingUp, cooling: TrendingDown, steady: MoveRi
 
 function OutlookSections({ outlook }: { outlook: Outlook }) {
   const localizer = useLocalizer();
-  const { translate, units, formatLongDate, formatDegrees, formatPercent } = localizer;
+  const { translate, units, formatLongDate, formatDegrees, formatPercent, formatSpokenPercent } = localizer;
   const spec = useMemo(() => buildOutlookSpec(outlook, 5, localizer), [outlook, localizer]);
   const { headline, sentence, spokenChart } = describeOutlook(outlook, localizer);
   const hasFreezingLine = spec.layers.some((layer) => layer.kind === 'rule');
-  const TrendIcon = TREND_ICONS[outlook.trend];
 
   function getReadout(day: OutlookDay): Readout {
     const freezingStat = {
       label: translate('longRange.freezing', { temperature: formatDegrees(0) }),
       value: formatPercent(day.freezingPct),
+      spokenValue: formatSpokenPercent(day.freezingPct),
       color: colors.precipitation,
     };
     return {
@@ -53,7 +53,9 @@ function OutlookSections({ outlook }: { outlook: Outlook }) {
         caption={translate('longRange.caption')}
         value={headline}
         description={sentence}
-        picture={<TrendIcon size={48} color={colors.textOnGradient} strokeWidth={1.5} />}
+        picture={
+          <LevelGauge {...getTemperatureGauge(outlook.lastWeek.medianC)} icon={TREND_ICONS[outlook.trend]} />
+        }
       />
       <DetailSection
         title={translate('longRange.chartTitle', {
@@ -80,7 +82,7 @@ export function LongRangeDetail({ place }: QuickViewProps) {
         outlook ? (
           <OutlookSections outlook={outlook} />
         ) : (
-          <StateMessage icon={CalendarRange} message={translate('longRange.empty')} />
+          <DetailMessage message={translate('longRange.empty')} />
         )
       }
     </QuickViewDetail>

@@ -21,9 +21,7 @@ export function WeekRows({ weeks }: { weeks: readonly OutlookPeriod[] }) {
       {weeks.map((week) => {
         const { firstTime, lastTime, lowC, medianC, highC } = week;
         const title =
-          firstTime === lastTime
-            ? formatDate(firstTime)
-            : `${formatDate(firstTime)} – ${formatDate(lastTime)}`;
+          firstTime === lastTime ? formatDate(firstTime) : `${formatDate(firstTime)}–${formatDate(lastTime)}`;
         const { value, spokenValue } = describeRange(week, localizer);
         return (
           <Row

@@ -62,10 +62,13 @@ export function PollenCard({ place }: QuickViewProps) {
     }
     const levels = report.site[report.period];
     const { label, color, speciesList } = summarizeLevels(levels, localizer);
+    const source = describeSource(report, localizer);
     return {
       headline: label,
       headlineColor: color,
-      sentence: [speciesList, describeSource(report, localizer)].filter(Boolean).join('. '),
+      sentence: speciesList
+        ? localizer.translate('pollen.mainSpecies', { species: speciesList.toLowerCase(), source })
+        : source,
       picture: <SpeciesGrid levels={levels} />,
     };
   }

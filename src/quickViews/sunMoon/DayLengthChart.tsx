@@ -15,6 +15,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import type { Localizer } from '../../localization/localizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
+import { buildFixedAxis } from '../chartParts';
 import { DetailSection } from '../frame/DetailSection';
 import { buildDayLengthStat, buildTimeStat, formatEventRange } from './sunMoonText';
 
@@ -42,11 +43,7 @@ function buildYearSpec(points: readonly YearPoint[], { translate, timeZone }: Lo
 
   return {
     timeRange: { start, end: points.at(-1)?.time ?? start },
-    valueAxis: {
-      minimum: 0,
-      maximum: 24,
-      ticks: [0, 6, 12, 18, 24].map((value) => ({ value, label: `${value} h` })),
-    },
+    valueAxis: buildFixedAxis([0, 6, 12, 18, 24], ' h'),
     timeTicks,
     layers: [
       { kind: 'band', points: buildBand(getLightHours, 'civil'), color: 'rgba(196, 134, 220, 0.4)' },

@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import Sun from 'lucide-react-native/icons/sun';
 
+import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { StatRow } from '../../components/StatRow/StatRow';
-import type { SunDay } from '../../domain/sun';
+import { Swatch } from '../../components/Swatch/Swatch';
+import { getLightDurationMs, type SunDay } from '../../domain/sun';
+import { DAY_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../localization/timeFormatters';
@@ -16,7 +19,6 @@ import { DayLengthChart } from './DayLengthChart';
 import { MoonSections } from './MoonSections';
 import { skyColors } from './skyColors';
 import { SunArc } from './SunArc';
-import { styles } from './SunMoonDetail.styles';
 import {
   buildDayLengthStat,
   buildTimeStat,
@@ -57,6 +59,9 @@ export function SunMoonDetail({ place }: QuickViewProps) {
           value={dayLength.value}
           spokenValue={dayLength.spokenValue}
           description={lengthChange ?? nextEvent}
+          picture={
+            <LevelGauge fraction={getLightDurationMs(day) / DAY_MS} color={skyColors.daylight} icon={Sun} />
+          }
         />
         <DetailSection note={lengthChange === null ? undefined : nextEvent}>
           <SunArc observer={place} day={day} now={now} height={120} />
@@ -70,7 +75,7 @@ export function SunMoonDetail({ place }: QuickViewProps) {
             return (
               <Row
                 key={level}
-                leading={<View style={[styles.swatch, { backgroundColor: skyColors[level] }]} />}
+                leading={<Swatch color={skyColors[level]} />}
                 title={title}
                 subtitle={meaning}
                 value={ranges.join('\n')}

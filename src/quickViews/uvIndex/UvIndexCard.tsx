@@ -1,6 +1,3 @@
-import { View } from 'react-native';
-
-import { StatRow } from '../../components/StatRow/StatRow';
 import { TimeChart } from '../../components/TimeChart/TimeChart';
 import type { AirQualityForecast } from '../../domain/airQuality';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -18,7 +15,6 @@ import {
   type UvOutlook,
 } from './uvDays';
 import { UvScale } from './UvScale';
-import { styles } from './UvIndexCard.styles';
 
 /** A day without UV has no curve to draw, so its picture is the scale and the coming days' peaks. */
 function UvPicture({ outlook: { current, days, featuredDay } }: { outlook: UvOutlook }) {
@@ -33,17 +29,11 @@ function UvPicture({ outlook: { current, days, featuredDay } }: { outlook: UvOut
       />
     );
   }
-  return (
-    <View style={styles.picture}>
-      <UvScale uvIndex={current.uvIndex} />
-      <StatRow
-        stats={days.map(({ start, peak }) => ({
-          label: formatDayLabel(start, current.time),
-          value: `UV ${formatNumber(peak.uvIndex)}`,
-        }))}
-      />
-    </View>
-  );
+  const stats = days.map(({ start, peak }) => ({
+    label: formatDayLabel(start, current.time),
+    value: `UV ${formatNumber(peak.uvIndex)}`,
+  }));
+  return <UvScale uvIndex={current.uvIndex} stats={stats} />;
 }
 
 export function UvIndexCard({ place }: QuickViewProps) {

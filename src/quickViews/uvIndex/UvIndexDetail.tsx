@@ -2,10 +2,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, useState } from 'react';
 
 import { LevelGauge } from '../../components/LevelScale/LevelGauge';
+import { useChartCursor } from '../../components/ReadoutChart/useChartCursor';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
-import { StateMessage } from '../../components/StateMessage/StateMessage';
 import { TimeChart } from '../../components/TimeChart/TimeChart';
 import type { AirQualityForecast } from '../../domain/airQuality';
 import { HOUR_MS } from '../../domain/time';
@@ -13,14 +13,15 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../localization/timeFormatters';
 import { AIR_QUALITY_PROVIDER_IDS, useAirQuality } from '../airQuality/useAirQuality';
+import { formatCursorTime } from '../chartParts';
 import { DetailHero } from '../frame/DetailHero';
+import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
 import { buildUvChart } from './uvChart';
 import {
   buildUvOutlook,
-  describeUvOutlook,
   formatProtection,
   getUvCategory,
   UV_SAMPLE_STEP_MS,
@@ -50,27 +51,25 @@ function UvDayRow({ day, now }: { day: UvDay; now: number }) {
   );
 }
 
-function UvSections({ outlook }: { outlook: UvOutlook }) {
-  const { current, today, days } = outlook;
+function UvSections({ outlook: { current, today, days } }: { outlook: UvOutlook }) {
   const localizer = useLocalizer();
-  const { translate, formatNumber, formatDayLabel, formatDayTime } = localizer;
-  const [selectedTime, setSelectedTime] = useState<number>();
-  const day =
-    days.find(({ start, end }) => selectedTime && selectedTime >= start && selectedTime < end) ?? today;
+  const { translate, formatNumber, formatDayLabel } = localizer;
+  const [selectedDayStart, setSelectedDayStart] = useState<number>();
+  const day = days.find(({ start }) => start === selectedDayStart) ?? today;
   const spec = useMemo(() => buildUvChart(day, current.time, localizer, 'detail'), [day, current, localizer]);
 
-  const stops = day.samples.filter((sample) => sample === current || sample.time % HOUR_MS === 0);
-  const sample = stops.find(({ time }) => time === selectedTime) ?? (day === today ? current : day.peak);
+  const defaultSample = day === today ? current : day.peak;
+  const stops = day.samples.filter((stop) => stop === defaultSample || stop.time % HOUR_MS === 0);
+  const { point: sample, buildCursor } = useChartCursor(stops, defaultSample);
   const category = getUvCategory(sample.uvIndex);
   const categoryLabel = translate(`uvIndex.category.${category.id}`);
-  const timeLabel =
-    sample === current ? translate('calendar.now') : capitalize(formatDayTime(sample.time, current.time));
+  const timeLabel = formatCursorTime(sample.time, current.time, localizer);
   return (
     <>
       <DetailHero
         caption={timeLabel}
         value={formatNumber(sample.uvIndex)}
-        description={categoryLabel}
+        description={[categoryLabel, formatProtection(day, localizer)]}
         picture={
           <LevelGauge fraction={sample.uvIndex / FULL_GAUGE_UV_INDEX} color={category.color} icon={Sun} />
         }
@@ -83,19 +82,16 @@ function UvSections({ outlook }: { outlook: UvOutlook }) {
             label: formatDayLabel(option.start, current.time),
           }))}
           selectedValue={day}
-          onSelect={(option) => setSelectedTime(option === today ? undefined : option.peak.time)}
+          onSelect={(option) => setSelectedDayStart(option.start)}
         />
         <TimeChart
           spec={spec}
           height={CHART_HEIGHT}
           spokenLabel={translate('uvIndex.chartLabel')}
-          cursor={{
-            times: stops.map(({ time }) => time),
-            selectedIndex: Math.max(0, stops.indexOf(sample)),
-            onSelect: (stopIndex) => setSelectedTime(stops[stopIndex]?.time),
-            markers: [{ key: 'uvIndex', value: sample.uvIndex }],
-            spokenValue: `${timeLabel}: ${formatNumber(sample.uvIndex)}, ${categoryLabel}`,
-          }}
+          cursor={buildCursor(
+            sample.uvIndex,
+            `${timeLabel}: ${formatNumber(sample.uvIndex)}, ${categoryLabel}`,
+          )}
         />
       </DetailSection>
       <DetailSection
@@ -104,7 +100,7 @@ function UvSections({ outlook }: { outlook: UvOutlook }) {
       >
         <UvScale uvIndex={sample.uvIndex} />
       </DetailSection>
-      <RowGroup title={translate('uvIndex.dailyPeaks')} note={describeUvOutlook(outlook, localizer)}>
+      <RowGroup title={translate('uvIndex.dailyPeaks')}>
         {days.map((rowDay) => (
           <UvDayRow key={rowDay.start} day={rowDay} now={current.time} />
         ))}
@@ -113,25 +109,21 @@ function UvSections({ outlook }: { outlook: UvOutlook }) {
   );
 }
 
-function UvForecast({ forecast, timeZone }: { forecast: AirQualityForecast; timeZone: string }) {
-  const { translate } = useLocalizer();
+function UvForecast({ forecast }: { forecast: AirQualityForecast }) {
+  const { translate, timeZone } = useLocalizer();
   const now = useNow(UV_SAMPLE_STEP_MS);
   const outlook = useMemo(() => buildUvOutlook(forecast, now, timeZone), [forecast, now, timeZone]);
-  if (!outlook) {
-    return (
-      <DetailSection>
-        <StateMessage icon={Sun} message={translate('uvIndex.noCurrentData')} />
-      </DetailSection>
-    );
-  }
-  return <UvSections outlook={outlook} />;
+  return outlook ? (
+    <UvSections outlook={outlook} />
+  ) : (
+    <DetailMessage message={translate('uvIndex.noCurrentData')} />
+  );
 }
 
 export function UvIndexDetail({ place }: QuickViewProps) {
-  const remoteData = useAirQuality(place);
   return (
-    <QuickViewDetail remoteData={remoteData} providerIds={AIR_QUALITY_PROVIDER_IDS}>
-      {(forecast) => <UvForecast forecast={forecast} timeZone={place.timeZone} />}
+    <QuickViewDetail remoteData={useAirQuality(place)} providerIds={AIR_QUALITY_PROVIDER_IDS}>
+      {(forecast) => <UvForecast forecast={forecast} />}
     </QuickViewDetail>
   );
 }

@@ -1,11 +1,12 @@
 import { LevelScale } from '../../components/LevelScale/LevelScale';
+import type { Stat } from '../../components/StatRow/StatRow';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { getUvCategory, UV_CATEGORIES } from './uvDays';
 
 /** The whole indices that the open-ended last segment spans. */
 const LAST_SEGMENT_SPAN = 3;
 
-export function UvScale({ uvIndex }: { uvIndex: number }) {
+export function UvScale({ uvIndex, stats }: { uvIndex: number; stats?: Stat[] }) {
   const { translate } = useLocalizer();
   const category = getUvCategory(uvIndex);
   const categoryIndex = UV_CATEGORIES.indexOf(category);
@@ -17,6 +18,7 @@ export function UvScale({ uvIndex }: { uvIndex: number }) {
         categoryIndex + (Math.round(uvIndex) - category.minimum + 0.5) / (nextMinimum - category.minimum)
       }
       spokenLabel={`${translate('uvIndex.title')}: ${translate(`uvIndex.category.${category.id}`)}`}
+      stats={stats}
     />
   );
 }

@@ -30,11 +30,18 @@ export function buildUvChart(
       value: uvIndex,
       color: time < now ? colors.band : getUvCategory(uvIndex).color,
     }));
-  const nowTicks =
-    now >= day.start ? [{ time: now, label: localizer.translate('calendar.now'), isEmphasized: true }] : [];
+  const hourTicks = buildHourTicks(day, localizer, false);
+  // The first hour tick is the weekday, which only a coming day needs.
+  const timeTicks =
+    now < day.start
+      ? hourTicks
+      : [
+          { time: now, label: localizer.translate('calendar.now'), isEmphasized: true },
+          ...hourTicks.slice(1),
+        ];
   return {
     timeRange: day,
-    timeTicks: [...nowTicks, ...buildHourTicks(day, localizer, false)],
+    timeTicks,
     valueAxis: buildValueAxis({
       values: [0, ...[...points, ...clearSkyPoints].map(({ value }) => value ?? 0)],
       minSpan: MIN_AXIS_SPAN,

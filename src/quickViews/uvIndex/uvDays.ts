@@ -17,7 +17,7 @@ import { colors } from '../../styles/tokens';
 export const UV_SAMPLE_STEP_MS = 15 * MINUTE_MS;
 
 /** The WHO advises sun protection from this whole index. */
-export const PROTECTION_UV_INDEX = 3;
+const PROTECTION_UV_INDEX = 3;
 
 const MAX_DAY_COUNT = 4;
 

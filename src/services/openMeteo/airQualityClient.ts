@@ -1,14 +1,12 @@
 import { object } from 'yup';
 
 import { AIR_QUALITY_VARIABLES } from '../../domain/airQuality';
-import { roundCoordinates } from '../../domain/coordinates';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import type { HttpClient } from '../http/HttpClient';
 import { ProviderError } from '../http/ProviderError';
-import { numberColumnSchema, parseJsonResponse } from '../http/validation';
+import { numberColumnSchema } from '../http/validation';
 import type { AirQualityClient } from '../interfaces/AirQualityClient';
-
-const AIR_QUALITY_URL = 'https://air-quality-api.open-meteo.com/v1/air-quality';
+import { fetchPointData } from './fetchPointData';
 
 const responseSchema = object({
   hourly: object(
@@ -18,24 +16,23 @@ const responseSchema = object({
   ).required(),
 });
 
+const REQUEST = {
+  url: 'https://air-quality-api.open-meteo.com/v1/air-quality',
+  params: {
+    hourly: AIR_QUALITY_VARIABLES.join(),
+    timeformat: 'unixtime',
+    timezone: 'GMT',
+    // The local day of any time zone starts within the previous or the current UTC day.
+    past_days: 1,
+    forecast_days: 5,
+  },
+};
+
 export function createAirQualityClient(http: HttpClient): AirQualityClient {
   return {
     async fetchAirQuality(coordinates) {
-      const { lat, lon } = roundCoordinates(coordinates);
-      const { body } = await http.get({
-        url: AIR_QUALITY_URL,
-        params: {
-          latitude: lat,
-          longitude: lon,
-          hourly: AIR_QUALITY_VARIABLES.join(),
-          timeformat: 'unixtime',
-          timezone: 'GMT',
-          // The local day of any time zone starts within the previous or the current UTC day.
-          past_days: 1,
-          forecast_days: 5,
-        },
-      });
-      const { time: times = [], ...columns } = parseJsonResponse(responseSchema, body).hourly;
+      const { hourly } = await fetchPointData(http, REQUEST, coordinates, responseSchema);
+      const { time: times = [], ...columns } = hourly;
       const startTime = floorToHour((times[0] ?? 0) * 1000);
       const isHourlySeries =
         times.length > 0 &&

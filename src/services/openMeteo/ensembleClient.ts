@@ -1,15 +1,14 @@
 import { array, object, string } from 'yup';
 
-import { roundCoordinates } from '../../domain/coordinates';
 import { ENSEMBLE_DAY_COUNT, summarizeMembers } from '../../domain/ensemble';
 import { isPresent } from '../../domain/numbers';
 import { DAY_MS } from '../../domain/time';
 import type { HttpClient } from '../http/HttpClient';
 import { ProviderError } from '../http/ProviderError';
-import { numberColumnSchema, parseJsonResponse, validateResponse } from '../http/validation';
+import { numberColumnSchema, validateResponse } from '../http/validation';
 import type { EnsembleClient } from '../interfaces/EnsembleClient';
+import { fetchPointData } from './fetchPointData';
 
-const ENSEMBLE_URL = 'https://ensemble-api.open-meteo.com/v1/ensemble';
 /** The key without a suffix is the control member, not the ensemble mean. */
 const MEMBER_KEY_PATTERN = /^temperature_2m_mean(_member\d+)?$/;
 
@@ -23,22 +22,20 @@ const responseSchema = object({
   daily: object({ time: array(dateSchema).required() }).required(),
 });
 
+const REQUEST = {
+  url: 'https://ensemble-api.open-meteo.com/v1/ensemble',
+  params: {
+    models: 'ncep_gefs05',
+    daily: 'temperature_2m_mean',
+    forecast_days: ENSEMBLE_DAY_COUNT,
+    timezone: 'auto',
+  },
+};
+
 export function createEnsembleClient(http: HttpClient): EnsembleClient {
   return {
     async fetchDays(coordinates) {
-      const { lat, lon } = roundCoordinates(coordinates);
-      const { body } = await http.get({
-        url: ENSEMBLE_URL,
-        params: {
-          latitude: lat,
-          longitude: lon,
-          models: 'ncep_gefs05',
-          daily: 'temperature_2m_mean',
-          forecast_days: ENSEMBLE_DAY_COUNT,
-          timezone: 'auto',
-        },
-      });
-      const { daily } = parseJsonResponse(responseSchema, body);
+      const { daily } = await fetchPointData(http, REQUEST, coordinates, responseSchema);
       const members = Object.entries(daily)
         .filter(([key]) => MEMBER_KEY_PATTERN.test(key))
         .map(([, column]) => validateResponse(numberColumnSchema.required(), column));

@@ -1,15 +1,12 @@
 import { object, string } from 'yup';
 
-import { roundCoordinates } from '../../domain/coordinates';
 import { isPresent } from '../../domain/numbers';
 import type { HttpClient } from '../http/HttpClient';
 import { ProviderError } from '../http/ProviderError';
-import { numberColumnSchema, parseJsonResponse } from '../http/validation';
+import { numberColumnSchema } from '../http/validation';
 import type { GroundTemperatureClient } from '../interfaces/GroundTemperatureClient';
+import { fetchPointData } from './fetchPointData';
 
-const FORECAST_URL = 'https://api.open-meteo.com/v1/forecast';
-/** UTC days from today's midnight, so 7 whole days remain at any hour. */
-const REQUEST_DAY_COUNT = 8;
 /** In order of preference. The key has no model suffix when only one model answers. */
 const COLUMN_KEYS = [
   'surface_temperature_icon_seamless',
@@ -32,23 +29,27 @@ const responseSchema = object({
   }).required(),
 });
 
+const REQUEST = {
+  url: 'https://api.open-meteo.com/v1/forecast',
+  params: {
+    hourly: 'surface_temperature',
+    models: 'icon_seamless,gfs_seamless',
+    timeformat: 'unixtime',
+    timezone: 'GMT',
+    // UTC days from today's midnight, so 7 whole days remain at any hour.
+    forecast_days: 8,
+  },
+};
+
 export function createGroundTemperatureClient(http: HttpClient): GroundTemperatureClient {
   return {
     async fetchHours(coordinates) {
-      const { lat, lon } = roundCoordinates(coordinates);
-      const { body } = await http.get({
-        url: FORECAST_URL,
-        params: {
-          latitude: lat,
-          longitude: lon,
-          hourly: 'surface_temperature',
-          models: 'icon_seamless,gfs_seamless',
-          timeformat: 'unixtime',
-          timezone: 'GMT',
-          forecast_days: REQUEST_DAY_COUNT,
-        },
-      });
-      const { hourly, hourly_units: units } = parseJsonResponse(responseSchema, body);
+      const { hourly, hourly_units: units } = await fetchPointData(
+        http,
+        REQUEST,
+        coordinates,
+        responseSchema,
+      );
       const filledKeys = COLUMN_KEYS.filter((key) => hourly[key]?.some(isPresent));
       if (filledKeys.some((key) => units[key] !== '°C')) {
         throw new ProviderError('invalidResponse', 'The unit of surface_temperature is not °C.');

@@ -3,7 +3,7 @@ import { buildKpIntervals, buildMagnetometer } from '../../../../test/support/ai
 import { createTestLocalizer } from '../../../../test/support/createTestLocalizer';
 import { buildForecast, buildHourPoints } from '../../../../test/support/forecastBuilders';
 import { TEST_TIME } from '../../../../test/support/testTime';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { buildKpColumns, CHANCE_COLORS } from '../auroraCharts';
 import {
   buildAuroraOutlook,
@@ -110,19 +110,19 @@ describe('tonight', () => {
       'a storm under a clear sky',
       { kpIntervals: buildPeak(4.67) },
       'Likely tonight',
-      'Best 00:00–03:00: Kp 5 and 10 % cloud.',
+      'Best 00:00–03:00. Kp 5 and 10 % cloud cover.',
     ],
     [
       'a storm in progress',
       { kpIntervals: buildPeak(5), now: MIDNIGHT },
       'Likely now',
-      'Best 00:00–03:00: Kp 5 and 10 % cloud.',
+      'Best 00:00–03:00. Kp 5 and 10 % cloud cover.',
     ],
     [
       'a storm behind broken cloud',
       { kpIntervals: buildPeak(5), cloudPct: 80 },
       'Possible tonight',
-      'Best 00:00–03:00: Kp 5, but 80 % cloud.',
+      'Best 00:00–03:00. Kp 5, but 80 % cloud cover.',
     ],
     [
       'a storm behind overcast',
@@ -134,19 +134,31 @@ describe('tonight', () => {
       'a storm with unknown cloud',
       { kpIntervals: buildPeak(5), cloudPct: null },
       'Possible tonight',
-      'Best 00:00–03:00: Kp 5. Cloud cover is unknown.',
+      'Best 00:00–03:00. Kp 5. Cloud cover is unknown.',
     ],
     [
       'moderate activity',
       { kpIntervals: buildPeak(3) },
       'Possible tonight',
-      'Low in the north 00:00–03:00: Kp 3 and 10 % cloud.',
+      'Low in the north 00:00–03:00. Kp 3 and 10 % cloud cover.',
     ],
     [
       'a storm only in daylight',
       { kpIntervals: buildPeak(9, NOON_INTERVAL), magnetometers: [buildMagnetometer({ rIndex: 300 })] },
       'Unlikely tonight',
-      'Activity is too low for auroras here.',
+      'Kp 0 after dark is too low for auroras here.',
+    ],
+    [
+      'a quiet dawn before a stormy night',
+      { kpIntervals: buildPeak(5, MIDNIGHT + DAY_MS), now: MIDNIGHT + 5 * HOUR_MS },
+      'Likely tonight',
+      'Best 00:00–03:00. Kp 5 and 10 % cloud cover.',
+    ],
+    [
+      'a quiet midnight before a stormy night',
+      { kpIntervals: buildPeak(5, MIDNIGHT + DAY_MS), now: MIDNIGHT },
+      'Unlikely tonight',
+      'Kp 0 after dark is too low for auroras here.',
     ],
     [
       'a storm at midsummer',
@@ -164,7 +176,7 @@ describe('tonight', () => {
       'strong measured activity without Kp',
       { now: MIDNIGHT, magnetometers: [buildMagnetometer({ rIndex: 150, measuredAt: MIDNIGHT })] },
       'Likely now',
-      'Activity measured nearby and 10 % cloud.',
+      'Activity measured nearby and 10 % cloud cover.',
     ],
     [
       'a quiet measurement without Kp',
@@ -178,8 +190,8 @@ describe('tonight', () => {
 
   test('in Finnish', () => {
     expect(describeOutlook({ kpIntervals: buildPeak(5) }, createTestLocalizer({ language: 'fi' }))).toEqual([
-      'Luultavasti yöllä',
-      'Paras aika klo 00.00–03.00: Kp 5 ja pilvisyys 10 %.',
+      'Luultavasti tänä yönä',
+      'Paras aika klo 00.00–03.00. Kp 5 ja pilvisyys 10 %.',
     ]);
   });
 });

@@ -27,9 +27,9 @@ test.each([
   expect(classifyComfort(dewPointC)).toBe(expectedLevel);
 });
 
-test('the dew point is explained as the temperature at which dew forms', () => {
+test('the dew point is explained as the temperature at which moisture condenses', () => {
   expect(describeDewPoint(buildHourPoint({ tempC: 10, dewPointC: 5 }), localizer)).toMatch(
-    /^Dew or fog forms when the air cools to 5°\./,
+    /^Moisture condenses when the air cools to 5°\./,
   );
 });
 

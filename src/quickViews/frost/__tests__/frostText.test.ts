@@ -21,12 +21,13 @@ function buildNights(minimumsC: (number | null)[], now = TEST_TIME) {
 }
 
 test.each([
-  [[-1, 5, -4], 'Likely tonight', 'The ground cools to −1° by about 05:00'],
-  [[5, 1, 5], 'Possible Thu night', 'The ground cools to 1° by about 05:00'],
-  [[5, 1, -2], 'Likely Fri night', 'Ground down to −2°. Possible Thu night too.'],
-  [[-8, -14, -9], 'Likely every night', 'The ground freezes nightly, down to −14° Thu night'],
-  [[6, 4, 5], 'Unlikely', 'The ground stays at 4° or more for 3 nights'],
-  [[6, null, 3], 'Unlikely', 'The ground stays at 6° or more for one night'],
+  [[-1, 5, -4], 'Likely tonight', 'The ground cools to −1.0° by about 05:00'],
+  [[5, 1, 5], 'Possible Thu night', 'The ground cools to 1.0° by about 05:00'],
+  [[5, 1, -2], 'Likely Fri night', 'Down to −2.0°. Possible as early as Thu night.'],
+  [[-8, -14, -9], 'Likely every night', 'The ground freezes nightly, down to −14.0° Thu night'],
+  [[6, 4, 5], 'Unlikely', 'The ground stays at 4.0° or more for 3 nights'],
+  [[6, 2.3, 5], 'Unlikely', 'The ground stays at 2.3° or more for 3 nights'],
+  [[6, null, 3], 'Unlikely', 'The ground stays at 6.0° or more for one night'],
   [[null, 6, 6], 'Unknown', 'The forecast doesn’t cover the whole night'],
 ])('minimums of %j read "%s"', (minimumsC, headline, sentence) => {
   expect(describeFrost(buildNights(minimumsC), TEST_TIME, localizer)).toMatchObject({ headline, sentence });
@@ -48,7 +49,7 @@ test('Finnish names a night by both of its days', () => {
 });
 
 test('a partly covered night shows no minimum', () => {
-  const values = buildNights([3, null]).map((night) => describeNight(night, 0, TEST_TIME, localizer).value);
+  const values = buildNights([3, null]).map((night) => describeNight(night, TEST_TIME, localizer).value);
 
-  expect(values).toEqual(['3°', '—']);
+  expect(values).toEqual(['3.0°', '—']);
 });

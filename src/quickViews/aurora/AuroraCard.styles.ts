@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../styles/tokens';
-
-export const styles = StyleSheet.create({
-  picture: { gap: spacing.lg },
-});
