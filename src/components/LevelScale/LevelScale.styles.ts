@@ -9,7 +9,9 @@ export const styles = StyleSheet.create({
   track: { height: 10, borderRadius: radius.full },
   // A long word may extend past its segment, so that it does not break on a narrow screen.
   label: { marginHorizontal: -6 },
-  wideLabel: { marginHorizontal: -spacing.lg },
+  wideLabel: { marginHorizontal: -spacing.xl },
+  firstWideLabel: { marginRight: -2 * spacing.xl, alignItems: 'flex-start' },
+  lastWideLabel: { marginLeft: -2 * spacing.xl, alignItems: 'flex-end' },
   marker: {
     position: 'absolute',
     top: 0,

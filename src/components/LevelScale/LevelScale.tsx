@@ -23,13 +23,20 @@ export function LevelScale({ segments, position, spokenLabel, stats }: LevelScal
   const activeIndex = Math.floor(clamp(position, 0, segments.length - 1));
   // When the labels would collide, only every other one is shown, the active one among them.
   const isCrowded = useScaledWidth() < MIN_WIDTH_FOR_FIVE_LABELS && segments.length >= 5;
+
+  function getLabelStyle(segmentIndex: number) {
+    if (!isCrowded) return styles.label;
+    if (segmentIndex === 0) return styles.firstWideLabel;
+    return segmentIndex === segments.length - 1 ? styles.lastWideLabel : styles.wideLabel;
+  }
+
   return (
     <View style={styles.scale}>
       <View accessible role="img" aria-label={spokenLabel} style={styles.row}>
         {segments.map(({ label, color }, segmentIndex) => (
           <View key={segmentIndex} style={styles.segment}>
             <View style={[styles.track, { backgroundColor: color }]} />
-            <View style={isCrowded ? styles.wideLabel : styles.label}>
+            <View style={getLabelStyle(segmentIndex)}>
               <ChartLabel align="center" numberOfLines={2} isEmphasized={segmentIndex === activeIndex}>
                 {isCrowded && (segmentIndex - activeIndex) % 2 !== 0 ? '' : label}
               </ChartLabel>

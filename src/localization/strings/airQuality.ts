@@ -36,6 +36,7 @@ export const airQuality = defineStrings({
     steady: { one: 'Stays %{level} for this hour', other: 'Stays %{level} for the next %{count} hours' },
     worsening: 'Worsens to %{level} %{moment}',
     improving: 'Improves to %{level} %{moment}',
+    easing: 'Improves a little %{moment}',
     pollutant: {
       pm2_5: 'Fine particles',
       pm10: 'Inhalable particles',
@@ -93,6 +94,7 @@ export const airQuality = defineStrings({
     steady: { one: 'Pysyy %{level} tämän tunnin', other: 'Pysyy %{level} seuraavat %{count} tuntia' },
     worsening: 'Heikkenee %{level} %{moment}',
     improving: 'Paranee %{level} %{moment}',
+    easing: 'Paranee hieman %{moment}',
     pollutant: {
       pm2_5: 'Pienhiukkaset',
       pm10: 'Hengitettävät hiukkaset',

@@ -36,13 +36,13 @@ export const frost = defineStrings({
     risk: {
       likely: 'Todennäköinen',
       possible: 'Mahdollinen',
-      unlikely: 'Ei odotettavissa',
+      unlikely: 'Vähäinen',
       unknown: 'Ei tietoa',
     },
     headline: { likely: 'Hallaa %{night}', possible: 'Ehkä hallaa %{night}', everyNight: 'Pakkasta joka yö' },
     sentence: {
       lowest: 'Maanpinnassa alimmillaan %{temperature} noin klo %{time}',
-      earlier: 'Maanpinnassa %{temperature}. Hallaa voi olla jo %{night}.',
+      earlier: 'Maassa %{temperature}. Hallaa voi olla jo %{night}.',
       everyNight: 'Maanpinnassa on kylmintä %{night}, %{temperature}',
       unlikely: {
         one: 'Maanpinnassa vähintään %{temperature} yhden yön ajan',

@@ -27,9 +27,9 @@ export const longRange = defineStrings({
     loadFailed: '35 päivän ennuste ei latautunut.',
     empty: 'Ennusteessa ei ole tulevia päiviä. Katso myöhemmin uudelleen.',
     trend: { warming: 'Lämpenee', cooling: 'Kylmenee', steady: 'Tasaista' },
-    change: 'Lähipäivinä %{first}, %{date} mennessä %{last}',
+    change: 'Lähipäivinä %{first} ja %{date} mennessä %{last}',
     steady: 'Noin %{first} lähipäivinä ja vielä %{date}',
-    caption: 'Vuorokauden keskilämpötila',
+    caption: 'Keskilämpötila',
     chart: 'Vuorokauden keskilämpötila: tällä viikolla noin %{first} ja viimeisellä viikolla %{last}',
     chartTitle: 'Päivä päivältä (%{unit})',
     chartNote:

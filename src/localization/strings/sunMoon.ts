@@ -79,7 +79,7 @@ export const sunMoon = defineStrings({
       sunset: 'Aurinko laskee klo %{time}',
       lateSunset: 'Aurinko laskee vasta yöllä klo %{time}',
       dawn: '%{event}, sarastus %{time}',
-      dusk: '%{event}, hämärää %{time} asti',
+      dusk: '%{event}, pimenee %{time}',
       whiteNight: '%{event}, yö on valoisa',
       midnightSun: 'Aurinko laskee seuraavan kerran %{date}',
       polarNight: 'Aurinko nousee seuraavan kerran %{date}',

@@ -82,7 +82,9 @@ export function describeTrend(
       count: trendHours.length,
     });
   }
-  return translate(isWorsening ? 'airQuality.worsening' : 'airQuality.improving', {
+  // "Improves to very poor" would read as a contradiction.
+  const improvement = getRank(change) >= LEVELS.indexOf('poor') ? 'easing' : 'improving';
+  return translate(`airQuality.${isWorsening ? 'worsening' : improvement}`, {
     level: translate(`airQuality.changesTo.${change.level}`),
     moment: formatMoment(change.time, current.time),
   });

@@ -4,5 +4,6 @@ import { spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.sm },
+  stackedSummary: { flexDirection: 'column', alignItems: 'flex-start' },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
 });

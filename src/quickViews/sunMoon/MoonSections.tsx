@@ -8,6 +8,7 @@ import { computeMoonDay, computeMoonPhase, findNextPhases, PRINCIPAL_PHASES } fr
 import type { Observer } from '../../domain/sun';
 import { getLocalDayNumber } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import { DetailSection } from '../frame/DetailSection';
@@ -19,13 +20,14 @@ import { buildTimeStat } from './sunMoonText';
 export function MoonSections({ observer, now }: { observer: Observer; now: number }) {
   const localizer = useLocalizer();
   const { translate, formatPercent, formatDate, formatLongDate, formatTime, formatWeekday } = localizer;
+  const isStacked = useIsStackedLayout();
   const currentPhase = computeMoonPhase(now);
   const { events, isAlwaysUp } = computeMoonDay(observer, getLocalDayNumber(now, observer.timeZone));
 
   return (
     <>
       <DetailSection title={translate('sunMoon.moon')}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, isStacked && styles.stackedSummary]}>
           <MoonDisc phase={currentPhase} lat={observer.lat} size={84} />
           <View style={styles.texts}>
             <View accessible>

@@ -24,6 +24,7 @@ import {
   buildUvOutlook,
   formatProtection,
   getUvCategory,
+  hasUv,
   UV_SAMPLE_STEP_MS,
   type UvDay,
   type UvOutlook,
@@ -39,14 +40,14 @@ function UvDayRow({ day, now }: { day: UvDay; now: number }) {
   const category = getUvCategory(day.peak.uvIndex);
   const title = day.start <= now ? translate('calendar.today') : capitalize(formatWeekday(day.start, 'long'));
   const value = `UV ${formatNumber(day.peak.uvIndex)}`;
-  const subtitle = `${translate(`uvIndex.category.${category.id}`)} · ${formatProtection(day, localizer)}`;
+  const subtitle = formatProtection(day, localizer);
   return (
     <Row
       title={title}
       subtitle={subtitle}
       value={value}
       valueColor={category.color}
-      spokenLabel={`${title}: ${value}. ${subtitle}`}
+      spokenLabel={`${title}: ${value}, ${translate(`uvIndex.category.${category.id}`)}. ${subtitle}`}
     />
   );
 }
@@ -74,26 +75,28 @@ function UvSections({ outlook: { current, today, days } }: { outlook: UvOutlook 
           <LevelGauge fraction={sample.uvIndex / FULL_GAUGE_UV_INDEX} color={category.color} icon={Sun} />
         }
       />
-      <DetailSection note={translate('uvIndex.chartNote')}>
-        <SegmentedControl
-          label={translate('uvIndex.dayLabel')}
-          options={days.map((option) => ({
-            value: option,
-            label: formatDayLabel(option.start, current.time),
-          }))}
-          selectedValue={day}
-          onSelect={(option) => setSelectedDayStart(option.start)}
-        />
-        <TimeChart
-          spec={spec}
-          height={CHART_HEIGHT}
-          spokenLabel={translate('uvIndex.chartLabel')}
-          cursor={buildCursor(
-            sample.uvIndex,
-            `${timeLabel}: ${formatNumber(sample.uvIndex)}, ${categoryLabel}`,
-          )}
-        />
-      </DetailSection>
+      {days.some(({ peak }) => hasUv(peak)) && (
+        <DetailSection note={translate('uvIndex.chartNote')}>
+          <SegmentedControl
+            label={translate('uvIndex.dayLabel')}
+            options={days.map((option) => ({
+              value: option,
+              label: formatDayLabel(option.start, current.time),
+            }))}
+            selectedValue={day}
+            onSelect={(option) => setSelectedDayStart(option.start)}
+          />
+          <TimeChart
+            spec={spec}
+            height={CHART_HEIGHT}
+            spokenLabel={translate('uvIndex.chartLabel')}
+            cursor={buildCursor(
+              sample.uvIndex,
+              `${timeLabel}: ${formatNumber(sample.uvIndex)}, ${categoryLabel}`,
+            )}
+          />
+        </DetailSection>
+      )}
       <DetailSection
         title={translate('uvIndex.adviceTitle')}
         note={translate(`uvIndex.advice.${category.id}`)}

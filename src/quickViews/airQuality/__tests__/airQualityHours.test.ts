@@ -81,6 +81,10 @@ describe('describeTrend', () => {
     );
   });
 
+  test('does not name a level that is still poor as an improvement', () => {
+    expect(describeIndices((hourOffset) => (hourOffset < 3 ? 130 : 90))).toBe('Improves a little at 17:00');
+  });
+
   test('inflects the level in Finnish', () => {
     const finnish = createTestLocalizer({ language: 'fi' });
     expect(describeIndices((hourOffset) => (hourOffset < 3 ? 10 : 50), finnish)).toBe(
