@@ -13,6 +13,8 @@ export interface StationReading extends Coordinates, Measurement {
   name: string;
   /** The provider states only the date of the measurement. */
   isDaily?: boolean;
+  /** The value is a model's, and the position is a point of its grid. */
+  isForecast?: boolean;
   /** Oldest first. Absent when it was not requested or did not load. */
   history?: Measurement[];
 }

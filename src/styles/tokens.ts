@@ -30,11 +30,22 @@ export const colors = {
     severe: '#DD9BFF',
   },
   warning: '#FFC857',
+  /** FMI's warning levels are named after colors, so these are purer than those of `level`. */
+  warningLevel: { yellow: '#FFE15A', orange: '#FFA348', red: '#FF7373' },
   precipitation: '#8CCBFF',
   sun: '#FFD37A',
   band: 'rgba(143, 128, 255, 0.3)',
   night: 'rgba(10, 9, 36, 0.32)',
   destructive: '#C93B45',
+  /** Dims the screen behind a sheet. */
+  backdrop: 'rgba(6, 5, 26, 0.72)',
+  map: {
+    sea: '#0F2150',
+    neighbour: '#2A2966',
+    coastline: 'rgba(183, 172, 255, 0.55)',
+    range: 'rgba(143, 128, 255, 0.1)',
+    labelBackground: 'rgba(21, 20, 60, 0.78)',
+  },
 } as const;
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

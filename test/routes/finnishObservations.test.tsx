@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { createFakeWavesClient } from '../../dev/fakes/wavesFake';
 import { HELSINKI, TAMPERE } from '../../dev/samplePlaces';
 import type { QuickViewId } from '../../src/domain/quickViewIds';
+import type { Settings } from '../../src/domain/settings';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { ProviderError } from '../../src/services/http/ProviderError';
 import { buildWarning, WINTER_TIME } from '../support/observationBuilders';
@@ -11,8 +13,11 @@ type RenderOptions = Parameters<typeof renderApp>[0];
 
 const timeoutError = new ProviderError('timeout', 'No complete response within 10000 ms.');
 
+/** The other sections would take most of each test's time. */
+const settings: Partial<Settings> = { hiddenSections: ['hourly', 'daily', 'roadWeather'] };
+
 function renderCard(quickViewId: QuickViewId, options: RenderOptions = {}) {
-  return renderApp({ places: [{ ...HELSINKI, quickViewId }], ...options });
+  return renderApp({ places: [{ ...HELSINKI, quickViewId }], settings, ...options });
 }
 
 function renderDetail(viewId: QuickViewId, options: RenderOptions = {}) {
@@ -53,7 +58,7 @@ test.each(['waves', 'waterTemperature', 'snowDepth', 'radiation'] as const)(
 
 test('a timeout of the warnings shows a retry message, never "No warnings"', async () => {
   const warnings = { fetchWarnings: () => Promise.reject(timeoutError) };
-  await renderApp({ places: [{ ...TAMPERE, quickViewId: 'warnings' }], services: { warnings } });
+  await renderCard('warnings', { places: [{ ...TAMPERE, quickViewId: 'warnings' }], services: { warnings } });
   expect(screen.getByText('Warnings didn’t load, so some may be in force.')).toBeOnTheScreen();
   expect(screen.queryByText('No warnings')).toBeNull();
 });
@@ -88,7 +93,7 @@ test('the warnings detail separates those in force from upcoming ones', async ()
 
 test('cached warnings change language offline', async () => {
   await renderCard('warnings', { scenario: 'inSeason' });
-  await restartApp({ scenario: 'offline', settings: { language: 'fi' } }, HOUR_MS);
+  await restartApp({ scenario: 'offline', settings: { ...settings, language: 'fi' } }, HOUR_MS);
   expect(screen.getByText('Oranssi · Tuulivaroitus maa-alueille')).toBeOnTheScreen();
 });
 
@@ -102,7 +107,14 @@ test('cached radiation is a past measurement when its refresh fails', async () =
 test('the wave forecast is shown while the buoys are lifted', async () => {
   jest.setSystemTime(WINTER_TIME);
   await renderDetail('waves');
-  expect(screen.getByText('Buoys are lifted for winter. This is the forecast.')).toBeOnTheScreen();
+  expect(screen.getByText('The buoys are lifted for winter and return in spring.')).toBeOnTheScreen();
+  expect(screen.getByRole('slider')).toBeOnTheScreen();
+});
+
+test('the wave forecast is shown when the buoys fail', async () => {
+  const waves = { ...createFakeWavesClient('default'), fetchBuoys: () => Promise.reject(timeoutError) };
+  await renderDetail('waves', { services: { waves } });
+  expect(screen.getByText('Buoy readings didn’t load.')).toBeOnTheScreen();
   expect(screen.getByRole('slider')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { FINLAND_RINGS, NEIGHBOUR_RINGS } from '../../domain/geography/outlines'
 import type { MapImage } from '../../domain/radar';
 import { colors } from '../../styles/tokens';
 import { buildLandPath } from './buildLandPath';
-import { MAP_COLORS, styles } from './SchematicMap.styles';
+import { styles } from './SchematicMap.styles';
 import type { Viewport } from './viewport';
 
 /** Each country is simplified separately, which leaves gaps along the borders. */
@@ -49,18 +49,18 @@ export function MapLayers({ center, viewport, ringRadiiKm, image }: MapLayersPro
         <G transform={transform} strokeLinejoin="round">
           <Path
             d={neighbourPath}
-            fill={MAP_COLORS.neighbour}
-            stroke={MAP_COLORS.neighbour}
+            fill={colors.map.neighbour}
+            stroke={colors.map.neighbour}
             strokeWidth={BORDER_OVERLAP_KM}
           />
-          <Path d={finlandPath} fill={MAP_COLORS.land} />
-          <Circle r={outerRadiusKm} fill={MAP_COLORS.range} />
+          <Path d={finlandPath} fill={colors.surfaceRaised} />
+          <Circle r={outerRadiusKm} fill={colors.map.range} />
         </G>
       </Svg>
       {image && <ImageLayer image={image} viewport={viewport} />}
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <G transform={transform} fill="none" strokeWidth={1 / pointsPerKm} strokeLinejoin="round">
-          <Path d={finlandPath} stroke={MAP_COLORS.coastline} />
+          <Path d={finlandPath} stroke={colors.map.coastline} />
           <Path
             d={`M${-outerRadiusKm} 0H${outerRadiusKm}M0 ${-outerRadiusKm}V${outerRadiusKm}`}
             stroke={colors.divider}

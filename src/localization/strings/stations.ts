@@ -3,6 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const stations = defineStrings({
   en: {
     spokenSource: '%{name}, %{distance} away, measured %{moment}',
+    spokenForecastSource: '%{name}, %{distance} away, %{moment}',
     nearby: 'Nearby stations',
     emptyTitle: 'No measurements',
     noneNearby: 'No station nearby is reporting right now.',
@@ -12,6 +13,7 @@ export const stations = defineStrings({
   },
   fi: {
     spokenSource: '%{name}, etäisyys %{distance}, mitattu %{moment}',
+    spokenForecastSource: '%{name}, etäisyys %{distance}, %{moment}',
     nearby: 'Lähimmät asemat',
     emptyTitle: 'Ei mittauksia',
     noneNearby: 'Lähiasemilta ei juuri nyt saada mittauksia.',

@@ -4,7 +4,7 @@ export const waterTemperature = defineStrings({
   en: {
     title: 'Water temperature',
     loadFailed: 'Water temperatures didn’t load.',
-    sentence: { lake: 'Inland water is %{feel}.', sea: 'The sea is %{feel}.' },
+    sentence: { lake: 'Inland water is %{feel}', sea: 'The sea is %{feel}' },
     feel: {
       icy: 'ice-cold',
       cold: 'cold for swimming',
@@ -26,7 +26,7 @@ export const waterTemperature = defineStrings({
   fi: {
     title: 'Veden lämpötila',
     loadFailed: 'Veden lämpötilat eivät latautuneet.',
-    sentence: { lake: 'Sisävesi on %{feel}.', sea: 'Merivesi on %{feel}.' },
+    sentence: { lake: 'Sisävesi on %{feel}', sea: 'Merivesi on %{feel}' },
     feel: {
       icy: 'jääkylmää',
       cold: 'uimarille kylmää',

@@ -1,9 +1,8 @@
 import { LevelScale } from '../../components/LevelScale/LevelScale';
 import { StatRow, type Stat } from '../../components/StatRow/StatRow';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import type { StationSummary } from '../stations/stationText';
+import type { StationSummary } from '../stations/stationSummary';
 import {
-  createRadiationQuantity,
   DOSE_RATE_DECIMAL_COUNT,
   getRadiationLevel,
   getScalePosition,
@@ -13,10 +12,8 @@ import {
 } from './radiationSummary';
 
 /** The nearest dose rate on the scale of levels, and the nearby stations' range beside the normal one. */
-export function RadiationScale({ summary: { nearest, readings } }: { summary: StationSummary }) {
-  const localizer = useLocalizer();
-  const { translate, formatNumber } = localizer;
-  const { formatSpokenValue } = createRadiationQuantity(localizer);
+export function RadiationScale({ summary: { quantity, source, readings } }: { summary: StationSummary }) {
+  const { translate, formatNumber } = useLocalizer();
   const doseRates = readings.map(({ value }) => value);
 
   function buildRangeStat(label: string, low: number, high: number): Stat {
@@ -24,8 +21,8 @@ export function RadiationScale({ summary: { nearest, readings } }: { summary: St
       label,
       value: [low, high].map((doseRate) => formatNumber(doseRate, DOSE_RATE_DECIMAL_COUNT)).join('–'),
       spokenValue: translate('radiation.spokenRange', {
-        minimum: formatSpokenValue(low),
-        maximum: formatSpokenValue(high),
+        minimum: quantity.formatSpokenValue(low),
+        maximum: quantity.formatSpokenValue(high),
       }),
     };
   }
@@ -37,8 +34,8 @@ export function RadiationScale({ summary: { nearest, readings } }: { summary: St
           label: translate(`radiation.level.${level}`),
           color: LEVEL_COLORS[level],
         }))}
-        position={getScalePosition(nearest.value)}
-        spokenLabel={translate(`radiation.level.${getRadiationLevel(nearest.value)}`)}
+        position={getScalePosition(source.value)}
+        spokenLabel={translate(`radiation.level.${getRadiationLevel(source.value)}`)}
       />
       <StatRow
         stats={[

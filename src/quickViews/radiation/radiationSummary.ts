@@ -1,8 +1,8 @@
+import { greatest } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import { buildHourTicks, buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ChartSpec } from '../../components/TimeChart/chartSpec';
-import type { Coordinates } from '../../domain/coordinates';
 import { roundTo } from '../../domain/numbers';
 import { selectCurrentReadings, type Measurement, type StationReading } from '../../domain/stations';
 import { HOUR_MS } from '../../domain/time';
@@ -10,13 +10,14 @@ import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
 import { getMeasuredRange } from '../stations/stationCharts';
 import {
-  describeOutdatedReadings,
+  summarizeOutdatedReadings,
+  summarizeSource,
   type EmptySummary,
   type Quantity,
+  type StationContext,
   type StationSummary,
-} from '../stations/stationText';
+} from '../stations/stationSummary';
 
-export const DOSE_RATE_UNIT = 'µSv/h';
 export const DOSE_RATE_DECIMAL_COUNT = 2;
 /** STUK's range of background radiation in Finland, in µSv/h. */
 export const NORMAL_RANGE = { low: 0.05, high: 0.3 };
@@ -46,9 +47,9 @@ export function getRadiationLevel(doseRate: number): RadiationLevel {
   return shownRate <= ALERT_LIMIT ? 'raised' : 'elevated';
 }
 
-export function createRadiationQuantity({ translate, formatNumber }: Localizer): Quantity {
+function createRadiationQuantity({ translate, formatNumber }: Localizer): Quantity {
   return {
-    formatValue: (doseRate) => `${formatNumber(doseRate, DOSE_RATE_DECIMAL_COUNT)} ${DOSE_RATE_UNIT}`,
+    formatValue: (doseRate) => `${formatNumber(doseRate, DOSE_RATE_DECIMAL_COUNT)} µSv/h`,
     formatSpokenValue: (doseRate) =>
       translate('radiation.spokenDoseRate', { value: formatNumber(doseRate, DOSE_RATE_DECIMAL_COUNT) }),
     getColor: (doseRate) => LEVEL_COLORS[getRadiationLevel(doseRate)],
@@ -56,27 +57,23 @@ export function createRadiationQuantity({ translate, formatNumber }: Localizer):
   };
 }
 
-/** `isStale` data is only ever described as a past measurement, never as normal. */
+/** Stale data is only ever described as a past measurement, never as normal. */
 export function summarizeRadiation(
   allReadings: readonly StationReading[],
-  isStale: boolean,
-  place: Coordinates,
-  localizer: Localizer,
-  now: number,
+  context: StationContext,
 ): StationSummary | EmptySummary {
+  const { place, localizer, now, isStale } = context;
   const quantity = createRadiationQuantity(localizer);
   const readings = selectCurrentReadings(allReadings, place, now, MAX_AGE_MS);
   const [nearest] = readings;
-  if (!nearest || isStale)
-    return { emptyMessage: describeOutdatedReadings(allReadings, place, quantity, localizer, now) };
+  if (!nearest || isStale) return summarizeOutdatedReadings(allReadings, quantity, context);
 
   const level = getRadiationLevel(nearest.value);
-  const highest = readings.reduce((left, right) => (right.value > left.value ? right : left));
+  const highest = greatest(readings, ({ value }) => value) ?? nearest;
   return {
-    nearest,
+    ...summarizeSource(nearest, quantity),
     readings,
-    headline: quantity.formatValue(nearest.value),
-    spokenHeadline: quantity.formatSpokenValue(nearest.value),
+    headlineColor: LEVEL_COLORS[level],
     sentence:
       getRadiationLevel(highest.value) === level
         ? localizer.translate(`radiation.sentence.${level}`)

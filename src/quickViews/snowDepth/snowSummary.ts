@@ -1,6 +1,5 @@
 import { buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ChartSpec } from '../../components/TimeChart/chartSpec';
-import type { Coordinates } from '../../domain/coordinates';
 import {
   selectCurrentReadings,
   type Measurement,
@@ -12,11 +11,13 @@ import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
 import { buildDateTicks, getMeasuredRange } from '../stations/stationCharts';
 import {
-  describeOutdatedReadings,
+  summarizeOutdatedReadings,
+  summarizeSource,
   type EmptySummary,
   type Quantity,
+  type StationContext,
   type StationSummary,
-} from '../stations/stationText';
+} from '../stations/stationSummary';
 
 const MAX_AGE_MS = 12 * HOUR_MS;
 const WEEK_DAY_COUNT = 7;
@@ -26,12 +27,12 @@ const MIN_CHANGE_CM = 2;
 /** The share of the axis that the marker of a day without snow covers. */
 const BARE_MARKER_FRACTION = 0.04;
 
-interface SnowSummary extends StationSummary {
+export interface SnowSummary extends StationSummary {
   /** null when a chart would show no snow. */
   snowHistory: Measurement[] | null;
 }
 
-export function createSnowQuantity({ translate, formatNumber }: Localizer): Quantity {
+function createSnowQuantity({ translate, formatNumber }: Localizer): Quantity {
   return {
     formatValue: (depthCm) => `${formatNumber(depthCm)} cm`,
     formatSpokenValue: (depthCm) => translate('snowDepth.spokenCentimetres', { count: Math.round(depthCm) }),
@@ -64,27 +65,23 @@ function describeBareGround(nearest: NearbyReading, readings: NearbyReading[], l
 
 export function summarizeSnow(
   allReadings: readonly StationReading[],
-  place: Coordinates,
-  localizer: Localizer,
-  now: number,
+  context: StationContext,
 ): SnowSummary | EmptySummary {
+  const { place, localizer, now } = context;
   const quantity = createSnowQuantity(localizer);
   const readings = selectCurrentReadings(allReadings, place, now, MAX_AGE_MS);
   const [nearest] = readings;
-  if (!nearest)
-    return { emptyMessage: describeOutdatedReadings(allReadings, place, quantity, localizer, now) };
+  if (!nearest) return summarizeOutdatedReadings(allReadings, quantity, context);
 
-  const hasSnow = nearest.value > 0;
-  const noSnowLabel = localizer.translate('snowDepth.noSnow');
+  const snowHistory = nearest.history?.some(({ value }) => value > 0) ? nearest.history : null;
+  const summary = { ...summarizeSource(nearest, quantity), readings, snowHistory };
+  if (nearest.value > 0) return { ...summary, sentence: describeWeeklyChange(nearest, localizer) };
+  const headline = localizer.translate('snowDepth.noSnow');
   return {
-    nearest,
-    readings,
-    headline: hasSnow ? quantity.formatValue(nearest.value) : noSnowLabel,
-    spokenHeadline: hasSnow ? quantity.formatSpokenValue(nearest.value) : noSnowLabel,
-    sentence: hasSnow
-      ? describeWeeklyChange(nearest, localizer)
-      : describeBareGround(nearest, readings, localizer),
-    snowHistory: nearest.history?.some(({ value }) => value > 0) ? nearest.history : null,
+    ...summary,
+    headline,
+    spokenHeadline: headline,
+    sentence: describeBareGround(nearest, readings, localizer),
   };
 }
 

@@ -5,7 +5,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { DetailSection } from '../frame/DetailSection';
 import { describeChart } from './stationCharts';
-import type { Quantity } from './stationText';
+import type { Quantity } from './stationSummary';
 
 interface HistorySectionProps {
   title: string;

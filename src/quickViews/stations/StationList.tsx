@@ -6,14 +6,14 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { colors } from '../../styles/tokens';
 import { styles } from './StationList.styles';
-import { formatDistanceAndTime, formatSpokenSource, type Quantity } from './stationText';
+import { formatDistanceAndTime, formatSpokenSource, type Quantity } from './stationSummary';
 
-export const CARD_STATION_COUNT = 3;
+const CARD_STATION_COUNT = 3;
 
 interface StationListProps {
   readings: readonly NearbyReading[];
   quantity: Quantity;
-  /** Fits CARD_STATION_COUNT stations into a card's picture. */
+  /** Shows only the stations that fit a card's picture. */
   isCompact?: boolean;
 }
 
@@ -21,11 +21,12 @@ interface StationListProps {
 export function StationList({ readings, quantity, isCompact = false }: StationListProps) {
   const localizer = useLocalizer();
   const now = useNow();
-  const barMaximum = Math.max(quantity.minBarMaximum, ...readings.map(({ value }) => value));
+  const shownReadings = isCompact ? readings.slice(0, CARD_STATION_COUNT) : readings;
+  const barMaximum = Math.max(quantity.minBarMaximum, ...shownReadings.map(({ value }) => value));
 
   return (
     <View style={isCompact ? styles.compactList : styles.list}>
-      {readings.map((reading) => (
+      {shownReadings.map((reading) => (
         <View
           key={`${reading.lat},${reading.lon}`}
           accessible

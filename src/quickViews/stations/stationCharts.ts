@@ -3,7 +3,7 @@ import type { Measurement } from '../../domain/stations';
 import type { TimeRange } from '../../domain/time';
 import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
-import type { Quantity } from './stationText';
+import type { Quantity } from './stationSummary';
 
 /** Fewer points do not make a curve. */
 export const MIN_CHART_POINT_COUNT = 2;

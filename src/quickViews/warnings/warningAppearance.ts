@@ -15,9 +15,7 @@ import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { WeatherWarning } from '../../domain/warnings';
-
-/** These colors are the names of FMI's levels, so they are purer than those of the app's risk scale. */
-export const WARNING_COLORS = { yellow: '#FFE15A', orange: '#FFA348', red: '#FF7373' };
+import { colors } from '../../styles/tokens';
 
 const EVENT_ICONS = new Map<string, LucideIcon>([
   ['wind', Wind],
@@ -37,5 +35,5 @@ const EVENT_ICONS = new Map<string, LucideIcon>([
 ]);
 
 export function getWarningAppearance({ eventCode, level }: WeatherWarning) {
-  return { Icon: EVENT_ICONS.get(eventCode) ?? TriangleAlert, color: WARNING_COLORS[level] };
+  return { Icon: EVENT_ICONS.get(eventCode) ?? TriangleAlert, color: colors.warningLevel[level] };
 }

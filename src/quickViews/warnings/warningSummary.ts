@@ -8,14 +8,15 @@ import type { Localizer } from '../../localization/localizer';
 const MAX_CONFIRMED_AGE_MS = 30 * MINUTE_MS;
 const MIN_TIMELINE_DAY_COUNT = 5;
 
+function getSeverityRank({ level }: WeatherWarning): number {
+  return WARNING_LEVELS.indexOf(level);
+}
+
 /** The warnings that have not expired: the most severe first, then the earliest. */
 export function selectActiveWarnings(warnings: readonly WeatherWarning[], now: number): WeatherWarning[] {
   return warnings
     .filter(({ end }) => end > now)
-    .sort(
-      (left, right) =>
-        WARNING_LEVELS.indexOf(right.level) - WARNING_LEVELS.indexOf(left.level) || left.start - right.start,
-    );
+    .sort((left, right) => getSeverityRank(right) - getSeverityRank(left) || left.start - right.start);
 }
 
 /** Leaves only active warnings. A report without any stays ready only if it is complete and recent. */
@@ -62,12 +63,24 @@ export function summarizeWarnings(
           translate('warnings.upcomingCount', { count: upcoming.length }),
           translate('warnings.upcomingSentence', { event, time: formatDayTime(leadingWarning.start, now) }),
         ];
+  const notes = [];
+  // The headline has the color of `leadingWarning`, which would hide a more severe one that is yet to start.
+  if (upcoming[0] && getSeverityRank(upcoming[0]) > getSeverityRank(leadingWarning)) {
+    const { level, start } = upcoming[0];
+    notes.push(
+      translate('warnings.moreSevere', {
+        level: translate(`warnings.level.${level}`),
+        time: formatDayTime(start, now),
+      }),
+    );
+  }
+  if (!isComplete) notes.push(translate('warnings.incomplete'));
   return {
     inForce,
     upcoming,
     leadingWarning,
     headline,
-    sentence: isComplete ? sentence : `${sentence}. ${translate('warnings.incomplete')}`,
+    sentence: notes.length > 0 ? `${sentence}. ${notes.join(' ')}` : sentence,
   };
 }
 

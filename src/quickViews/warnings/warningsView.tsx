@@ -23,7 +23,7 @@ import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickView, QuickViewProps } from '../QuickView';
 import { RetryBanner } from '../stations/RetryBanner';
-import { getWarningAppearance, WARNING_COLORS } from './warningAppearance';
+import { getWarningAppearance } from './warningAppearance';
 import { WarningItem } from './WarningItem';
 import { resolveWarningData, summarizeWarnings } from './warningSummary';
 import { WarningTimeline } from './WarningTimeline';
@@ -82,13 +82,13 @@ function WarningsDetail({ place }: QuickViewProps) {
     return (
       <>
         <DetailHero
-          caption={place.name}
+          caption={translate('calendar.now')}
           value={headline}
           description={sentence}
           picture={<Icon size={56} color={color} strokeWidth={1.5} />}
         />
-        {!report.isComplete && (
-          <RetryBanner message={translate('warnings.incomplete')} remoteData={remoteData} />
+        {remoteData.status === 'ready' && !report.isComplete && (
+          <RetryBanner message={translate('warnings.incomplete')} onRetry={remoteData.retry} />
         )}
         <DetailSection title={translate('warnings.timelineTitle')} note={translate('warnings.coverage')}>
           <WarningTimeline warnings={report.warnings} />
@@ -106,7 +106,7 @@ function WarningsDetail({ place }: QuickViewProps) {
             {WARNING_LEVELS.map((level) => (
               <Row
                 key={level}
-                leading={<TriangleAlert size={20} color={WARNING_COLORS[level]} />}
+                leading={<TriangleAlert size={20} color={colors.warningLevel[level]} />}
                 title={translate(`warnings.level.${level}`)}
                 subtitle={translate(`warnings.meaning.${level}`)}
               />

@@ -1,6 +1,6 @@
 import { buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ChartSpec } from '../../components/TimeChart/chartSpec';
-import { sortByDistance, type Coordinates } from '../../domain/coordinates';
+import { sortByDistance } from '../../domain/coordinates';
 import {
   isIceSeason,
   selectCurrentReadings,
@@ -14,11 +14,13 @@ import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
 import { buildAreaLayers, buildDateTicks, getMeasuredRange } from '../stations/stationCharts';
 import {
-  describeOutdatedReadings,
+  summarizeOutdatedReadings,
+  summarizeSource,
   type EmptySummary,
   type Quantity,
+  type StationContext,
   type StationSummary,
-} from '../stations/stationText';
+} from '../stations/stationSummary';
 
 /** A lake's newest value is 1 to 2 days old. */
 const MAX_AGES_MS = { lake: 4 * DAY_MS, sea: 12 * HOUR_MS };
@@ -44,7 +46,7 @@ interface WaterGroup {
   emptyReason: string;
 }
 
-interface WaterSummary extends StationSummary {
+export interface WaterSummary extends StationSummary {
   /** The group of the nearest station is first. */
   groups: WaterGroup[];
 }
@@ -53,7 +55,7 @@ function getFeel(tempC: number) {
   return FEELS.find(({ minimumC }) => tempC >= minimumC) ?? ICY_FEEL;
 }
 
-export function createWaterQuantity({ formatDegrees, formatSpokenDegrees }: Localizer): Quantity {
+function createWaterQuantity({ formatDegrees, formatSpokenDegrees }: Localizer): Quantity {
   return {
     formatValue: (tempC) => formatDegrees(tempC, 1),
     formatSpokenValue: (tempC) => formatSpokenDegrees(tempC, 1),
@@ -64,10 +66,9 @@ export function createWaterQuantity({ formatDegrees, formatSpokenDegrees }: Loca
 
 export function summarizeWater(
   [lakes, sea]: WaterData,
-  place: Coordinates,
-  localizer: Localizer,
-  now: number,
+  context: StationContext,
 ): WaterSummary | EmptySummary {
+  const { place, localizer, now } = context;
   const { translate } = localizer;
   const quantity = createWaterQuantity(localizer);
 
@@ -95,12 +96,9 @@ export function summarizeWater(
   const [nearest] = readings;
   if (!nearest) {
     const oldReadings = [...(lakes ?? []), ...(sea ?? [])];
-    return {
-      emptyMessage:
-        oldReadings.length === 0 && isIceSeason(now)
-          ? translate('waterTemperature.emptyInWinter')
-          : describeOutdatedReadings(oldReadings, place, quantity, localizer, now),
-    };
+    if (oldReadings.length === 0 && isIceSeason(now))
+      return { emptyMessage: translate('waterTemperature.emptyInWinter') };
+    return summarizeOutdatedReadings(oldReadings, quantity, context);
   }
 
   const isLakeNearest = nearest.distanceKm === lakeGroup.readings[0]?.distanceKm;
@@ -109,12 +107,10 @@ export function summarizeWater(
     feel: translate(`waterTemperature.feel.${getFeel(nearest.value).id}`),
   });
   return {
-    nearest,
+    ...summarizeSource(nearest, quantity),
     readings,
     groups: [nearestGroup, otherGroup],
-    headline: quantity.formatValue(nearest.value),
-    spokenHeadline: quantity.formatSpokenValue(nearest.value),
-    sentence: otherGroup.readings.length > 0 ? feelSentence : `${feelSentence} ${otherGroup.emptyReason}`,
+    sentence: otherGroup.readings.length > 0 ? feelSentence : `${feelSentence}. ${otherGroup.emptyReason}`,
   };
 }
 

@@ -1,29 +1,47 @@
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { G, Path, Text } from 'react-native-svg';
 
-import { colors } from '../../styles/tokens';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { colors, fonts } from '../../styles/tokens';
+import { PictureDisc } from '../curves/PictureDisc';
 
-const SIZE = 84;
-const CENTER = SIZE / 2;
-const CARDINAL_TICKS_PATH = 'M42 2v6M42 76v6M2 42h6M76 42h6';
+const CARDINAL_LABELS = [
+  { directionDeg: 0, x: 0, y: -32 },
+  { directionDeg: 90, x: 36, y: 4 },
+  { directionDeg: 180, x: 0, y: 41 },
+  { directionDeg: 270, x: -36, y: 4 },
+];
 /** Waves from the north: two crests behind an arrow that points down. */
-const CRESTS_PATH = 'M26 20q16 9 32 0M23 30q19 10 38 0';
-const ARROW_PATH = 'M42 43v24M33 58l9 9l9-9';
+const CRESTS_PATH = 'M-12-20q12 7 24 0M-16-12q16 9 32 0';
+const ARROW_PATH = 'M0 0v22M-8 14l8 8l8-8';
 
-/** Wave crests and their direction of travel, with north up. */
+/** Wave crests and their direction of travel. */
 export function WaveCompass({ directionDeg }: { directionDeg: number }) {
+  const { formatCompassPoint } = useLocalizer();
   return (
-    <Svg width={SIZE} height={SIZE} fill="none">
-      <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.inset} />
-      <Path d={CARDINAL_TICKS_PATH} stroke={colors.outline} strokeWidth={2} />
+    <PictureDisc size={84}>
+      {CARDINAL_LABELS.map((label) => (
+        <Text
+          key={label.directionDeg}
+          x={label.x}
+          y={label.y}
+          textAnchor="middle"
+          fontFamily={fonts.medium}
+          fontSize={13}
+          fill={colors.textOnGradient}
+        >
+          {formatCompassPoint(label.directionDeg).charAt(0).toUpperCase()}
+        </Text>
+      ))}
       <G
-        transform={`rotate(${directionDeg} ${CENTER} ${CENTER})`}
-        strokeWidth={3}
+        transform={`rotate(${directionDeg})`}
+        fill="none"
+        strokeWidth={3.5}
         strokeLinecap="round"
         strokeLinejoin="round"
       >
         <Path d={CRESTS_PATH} stroke={colors.precipitation} />
         <Path d={ARROW_PATH} stroke={colors.text} />
       </G>
-    </Svg>
+    </PictureDisc>
   );
 }

@@ -7,11 +7,12 @@ import { findNearestBuoySite, type BuoyReading, type WaveForecast, type WaveStat
 import type { Localizer } from '../../localization/localizer';
 import { buildAreaLayers, getMeasuredRange, MIN_CHART_POINT_COUNT } from '../stations/stationCharts';
 import {
-  describeOutdatedReadings,
-  formatDistanceAndTime,
-  formatSpokenSource,
+  summarizeOutdatedReadings,
+  summarizeSource,
   type EmptySummary,
-} from '../stations/stationText';
+  type StationContext,
+  type StationSummary,
+} from '../stations/stationSummary';
 import { createWaveQuantity, describeWaves } from './waveText';
 
 /** Buoy values arrive up to 2 hours late, and sometimes later. */
@@ -22,20 +23,14 @@ const SEA_AREA_RADIUS_KM = 50;
 /** A request that failed is null. */
 export type WaveData = [BuoyReading[] | null, WaveForecast | null];
 
-export interface WaveSummary {
+export interface WaveSummary extends StationSummary {
   /** The buoy's measurement, or this hour's forecast without one. */
-  current: WaveState;
-  headline: string;
-  spokenHeadline: string;
-  sentence: string;
-  /** The name, then the distance and the time. */
-  sourceLines: [string, string];
-  spokenSource: string;
-  /** Every buoy with a current measurement, nearest first. */
-  buoys: WithDistance<BuoyReading>[];
-  /** From the current hour on; empty without a forecast. */
-  hours: WaveState[];
-  forecastDistanceKm: number;
+  source: WithDistance<BuoyReading>;
+  /** From the current hour on. null when the forecast has no such hours. */
+  forecast: WithDistance<WaveForecast> | null;
+  hasForecastFailed: boolean;
+  /** Applies when `readings` is empty. */
+  missingBuoyReason: 'failed' | 'lifted' | 'silent';
 }
 
 /** Whether `buoy` stands for the place's sea area, which the nearest buoy site defines. */
@@ -43,72 +38,75 @@ function isLocalBuoy(buoy: Coordinates, place: Coordinates): boolean {
   return getDistanceKm(place, buoy) <= getDistanceKm(place, findNearestBuoySite(place)) + SEA_AREA_RADIUS_KM;
 }
 
-function getMissingBuoyReason(buoys: BuoyReading[] | null, place: Coordinates, now: number) {
-  if (buoys === null) return 'buoysFailed';
-  return isIceSeason(now) && !buoys.some((buoy) => isLocalBuoy(buoy, place)) ? 'buoysLifted' : 'buoySilent';
+function selectLocalBuoys(buoys: BuoyReading[] | null, place: Coordinates): BuoyReading[] {
+  return buoys?.filter((buoy) => isLocalBuoy(buoy, place)) ?? [];
 }
 
 export function hasWaveContent([buoys, forecast]: WaveData, place: Coordinates): boolean {
-  return Boolean(buoys?.some((buoy) => isLocalBuoy(buoy, place)) || forecast?.hours.length);
+  return selectLocalBuoys(buoys, place).length > 0 || Boolean(forecast?.hours.length);
 }
 
-function describeMissingWaves(
-  [buoys, forecast]: WaveData,
-  place: Coordinates,
-  localizer: Localizer,
-  now: number,
-): string {
-  const oldReadings = buoys?.filter((buoy) => isLocalBuoy(buoy, place)) ?? [];
+function getMissingBuoyReason(buoys: BuoyReading[] | null, now: number) {
+  if (buoys === null) return 'failed';
+  return isIceSeason(now) && buoys.length === 0 ? 'lifted' : 'silent';
+}
+
+function selectCurrentForecast(forecast: WaveForecast | null, { place, now }: StationContext) {
+  const hours = forecast?.hours.filter(({ time }) => time >= floorToHour(now)) ?? [];
+  if (!forecast || hours.length < MIN_CHART_POINT_COUNT) return null;
+  return { ...forecast, hours, distanceKm: getDistanceKm(place, forecast) };
+}
+
+function summarizeMissingWaves([buoys, forecast]: WaveData, context: StationContext): EmptySummary {
+  const { place, localizer, now } = context;
+  const oldReadings = selectLocalBuoys(buoys, place);
   if (oldReadings.length > 0)
-    return describeOutdatedReadings(oldReadings, place, createWaveQuantity(localizer), localizer, now);
+    return summarizeOutdatedReadings(oldReadings, createWaveQuantity(localizer), context);
   // A forecast that has merely expired says nothing about ice.
   const mayBeFrozen = isIceSeason(now) && forecast?.hours.length === 0;
-  return localizer.translate(mayBeFrozen ? 'waves.emptyInWinter' : 'waves.empty');
+  return { emptyMessage: localizer.translate(mayBeFrozen ? 'waves.emptyInWinter' : 'waves.empty') };
 }
 
-export function summarizeWaves(
-  data: WaveData,
-  place: Coordinates,
-  localizer: Localizer,
-  now: number,
-): WaveSummary | EmptySummary {
-  const [allBuoys, forecast] = data;
+function isWithinSeaArea(point: { distanceKm: number } | null | undefined): boolean {
+  return (point?.distanceKm ?? Infinity) <= SEA_AREA_RADIUS_KM;
+}
+
+export function summarizeWaves(data: WaveData, context: StationContext): WaveSummary | EmptySummary {
+  const [allBuoys, fullForecast] = data;
+  const { place, localizer, now } = context;
   const { translate } = localizer;
-  const buoys = selectCurrentReadings(allBuoys ?? [], place, now, MAX_AGE_MS);
-  const buoy = buoys.find((candidate) => isLocalBuoy(candidate, place));
-  const futureHours = forecast?.hours.filter(({ time }) => time >= floorToHour(now)) ?? [];
-  const hours = futureHours.length >= MIN_CHART_POINT_COUNT ? futureHours : [];
-  const forecastDistanceKm = forecast && hours.length > 0 ? getDistanceKm(place, forecast) : Infinity;
-
-  const isRemote = (distanceKm: number) => distanceKm > SEA_AREA_RADIUS_KM;
-  // On a coast without a buoy of its own, the forecast off that coast says more than a distant buoy.
-  const shownBuoy = buoy && (!isRemote(buoy.distanceKm) || isRemote(forecastDistanceKm)) ? buoy : undefined;
-  const current = shownBuoy ?? hours[0];
-  if (!current) return { emptyMessage: describeMissingWaves(data, place, localizer, now) };
-
-  const source = shownBuoy ?? {
+  const readings = selectCurrentReadings(allBuoys ?? [], place, now, MAX_AGE_MS);
+  const buoy = readings.find((reading) => isLocalBuoy(reading, place));
+  const forecast = selectCurrentForecast(fullForecast, context);
+  const modelled = forecast?.hours[0] && {
+    ...forecast,
+    ...forecast.hours[0],
     name: translate('waves.forecastPoint'),
-    distanceKm: forecastDistanceKm,
-    time: current.time,
+    isForecast: true,
   };
-  const isInland = isRemote(source.distanceKm);
-  const formatHeadline = (height: string) => (isInland ? translate('waves.atSea', { height }) : height);
-  const notice = isInland ? 'remote' : !buoy && getMissingBuoyReason(allBuoys, place, now);
-  const quantity = createWaveQuantity(localizer);
+  // On a coast without a buoy of its own, the forecast off that coast says more than a distant buoy.
+  const source = [buoy, modelled].find(isWithinSeaArea) ?? buoy ?? modelled;
+  if (!source) return summarizeMissingWaves(data, context);
+
+  const summary: Omit<WaveSummary, 'sentence'> = {
+    ...summarizeSource(source, createWaveQuantity(localizer)),
+    readings,
+    forecast,
+    hasForecastFailed: fullForecast === null,
+    missingBuoyReason: getMissingBuoyReason(allBuoys, now),
+  };
+  const description = describeWaves(source, localizer);
+  if (isWithinSeaArea(source)) {
+    return {
+      ...summary,
+      sentence: source.isForecast ? translate('waves.forecastSentence', { description }) : description,
+    };
+  }
   return {
-    current,
-    buoys,
-    hours,
-    forecastDistanceKm,
-    headline: formatHeadline(quantity.formatValue(current.value)),
-    spokenHeadline: formatHeadline(quantity.formatSpokenValue(current.value)),
-    sentence: notice ? translate(`waves.notice.${notice}`) : describeWaves(current, localizer),
-    sourceLines: [source.name, formatDistanceAndTime(source, localizer, now)],
-    spokenSource: shownBuoy
-      ? formatSpokenSource(shownBuoy, localizer, now)
-      : translate('waves.spokenForecastPoint', {
-          distance: localizer.formatSpokenDistance(forecastDistanceKm),
-        }),
+    ...summary,
+    headline: translate('waves.atSea', { height: summary.headline }),
+    spokenHeadline: translate('waves.atSea', { height: summary.spokenHeadline }),
+    sentence: translate('waves.remoteSentence', { description }),
   };
 }
 

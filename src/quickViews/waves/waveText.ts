@@ -1,8 +1,10 @@
+import { greatest, least } from 'd3-array';
+
 import { roundTo } from '../../domain/numbers';
 import type { WaveState } from '../../domain/waves';
 import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
-import type { Quantity } from '../stations/stationText';
+import type { Quantity } from '../stations/stationSummary';
 
 /** The WMO sea state code, from the highest to the lowest. */
 const SEA_STATES = [
@@ -43,8 +45,8 @@ export function describeWaves({ value, directionDeg, periodS }: WaveState, local
 export function describeWaveTrend(hours: readonly WaveState[], localizer: Localizer, now: number): string {
   const [first] = hours;
   if (!first) return '';
-  const highest = hours.reduce((left, right) => (right.value > left.value ? right : left));
-  const lowest = hours.reduce((left, right) => (right.value < left.value ? right : left));
+  const highest = greatest(hours, ({ value }) => value) ?? first;
+  const lowest = least(hours, ({ value }) => value) ?? first;
   const getValues = ({ time, value }: WaveState) => ({
     height: createWaveQuantity(localizer).formatValue(value),
     moment: localizer.formatMoment(time, now),

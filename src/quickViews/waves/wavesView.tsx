@@ -1,52 +1,60 @@
 import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
 
 import { TimeChart } from '../../components/TimeChart/TimeChart';
+import type { Place } from '../../domain/place';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
-import type { QuickView, QuickViewProps } from '../QuickView';
+import { useRemoteData } from '../../hooks/useRemoteData';
+import { getPlaceQueryKey, getSharedQueryKey } from '../../services/query/queryKeys';
+import { useServices } from '../../services/ServicesContext';
+import { combineRemoteData } from '../stations/combineRemoteData';
+import { createStationView } from '../stations/createStationView';
 import { SOURCED_CHART_HEIGHT, SourcedPicture } from '../stations/SourcedPicture';
-import { CARD_STATION_COUNT, StationList } from '../stations/StationList';
-import { useWaves } from './useWaves';
-import { WavesDetail } from './WavesDetail';
-import { buildWaveChart, summarizeWaves, type WaveData } from './waveSummary';
-import { createWaveQuantity, describeWaveTrend } from './waveText';
+import { StationList } from '../stations/StationList';
+import { WaveCompass } from './WaveCompass';
+import { WaveSections } from './WaveSections';
+import { buildWaveChart, hasWaveContent, summarizeWaves, type WaveSummary } from './waveSummary';
+import { describeWaveTrend } from './waveText';
 
-function WavesCard({ place }: QuickViewProps) {
-  const remoteData = useWaves(place);
-  const localizer = useLocalizer();
-  const now = useNow();
-
-  function getContent(data: WaveData): CardContent {
-    const summary = summarizeWaves(data, place, localizer, now);
-    if ('emptyMessage' in summary) return summary;
-    const { hours, buoys, sourceLines, spokenSource } = summary;
-    const picture =
-      hours.length > 0 ? (
-        <SourcedPicture source={sourceLines.join(' · ')} spokenSource={spokenSource}>
-          <TimeChart
-            spec={buildWaveChart(hours, 2, localizer)}
-            height={SOURCED_CHART_HEIGHT}
-            spokenLabel={describeWaveTrend(hours, localizer, now)}
-          />
-        </SourcedPicture>
-      ) : (
-        <StationList
-          readings={buoys.slice(0, CARD_STATION_COUNT)}
-          quantity={createWaveQuantity(localizer)}
-          isCompact
-        />
-      );
-    return { ...summary, picture };
-  }
-
-  return <QuickViewCard remoteData={remoteData} getContent={getContent} providerIds={['fmi']} />;
+function useWaves(place: Place) {
+  const { waves } = useServices();
+  const buoys = useRemoteData({
+    queryKey: getSharedQueryKey('waveBuoys'),
+    fetchData: () => waves.fetchBuoys(),
+    refreshMs: 30 * MINUTE_MS,
+  });
+  const forecast = useRemoteData({
+    queryKey: getPlaceQueryKey(place, 'waveForecast'),
+    fetchData: () => waves.fetchForecast(place),
+    refreshMs: HOUR_MS,
+  });
+  return combineRemoteData(buoys, forecast, (...data) => hasWaveContent(data, place));
 }
 
-export const wavesView: QuickView = {
+function WavePicture({ summary: { quantity, source, readings, forecast } }: { summary: WaveSummary }) {
+  const localizer = useLocalizer();
+  const now = useNow();
+  if (!forecast) return <StationList readings={readings} quantity={quantity} isCompact />;
+  return (
+    <SourcedPicture source={source}>
+      <TimeChart
+        spec={buildWaveChart(forecast.hours, 2, localizer)}
+        height={SOURCED_CHART_HEIGHT}
+        spokenLabel={describeWaveTrend(forecast.hours, localizer, now)}
+      />
+    </SourcedPicture>
+  );
+}
+
+export const wavesView = createStationView({
   id: 'waves',
   icon: WavesHorizontal,
-  region: 'finland',
-  Card: WavesCard,
-  Detail: WavesDetail,
-};
+  providerIds: ['fmi'],
+  useData: useWaves,
+  summarize: summarizeWaves,
+  CardPicture: WavePicture,
+  HeroPicture: ({ summary: { source } }) =>
+    source.directionDeg !== null && <WaveCompass directionDeg={source.directionDeg} />,
+  Sections: WaveSections,
+});

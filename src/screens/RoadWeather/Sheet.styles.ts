@@ -4,7 +4,7 @@ import { colors, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   root: { flex: 1, justifyContent: 'flex-end' },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(6, 5, 26, 0.72)' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.main,

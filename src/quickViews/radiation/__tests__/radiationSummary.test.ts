@@ -8,7 +8,7 @@ import { getRadiationLevel, summarizeRadiation } from '../radiationSummary';
 const normalReading = buildReading({ value: 0.112 });
 
 function summarize(readings: StationReading[], { isStale = false, now = TEST_TIME } = {}) {
-  return summarizeRadiation(readings, isStale, ORIGIN, createTestLocalizer(), now);
+  return summarizeRadiation(readings, { place: ORIGIN, localizer: createTestLocalizer(), now, isStale });
 }
 
 test.each([
@@ -35,7 +35,7 @@ test('names a nearby station at a higher level', () => {
 
 test('skips a nearer station whose value is old', () => {
   const silentReading = buildReading({ name: 'Silent', distanceKm: 1, time: TEST_TIME - 3 * HOUR_MS });
-  expect(summarize([silentReading, normalReading])).toMatchObject({ nearest: { name: 'Kumpula' } });
+  expect(summarize([silentReading, normalReading])).toMatchObject({ source: { name: 'Kumpula' } });
 });
 
 test.each([

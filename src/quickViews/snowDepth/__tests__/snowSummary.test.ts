@@ -8,7 +8,7 @@ import { summarizeSnow } from '../snowSummary';
 const WEEK_AGO = Date.parse('2026-09-16T00:00:00Z');
 
 function summarize(readings: StationReading[], now = TEST_TIME) {
-  return summarizeSnow(readings, ORIGIN, createTestLocalizer(), now);
+  return summarizeSnow(readings, { place: ORIGIN, localizer: createTestLocalizer(), now });
 }
 
 test.each([

@@ -60,6 +60,12 @@ test.each([
   expect(summarize(warnings)).toMatchObject({ headline, sentence });
 });
 
+test('names an upcoming warning that is more severe than those in force', () => {
+  expect(summarize([{ ...upcoming, level: 'red' }, inForce]).sentence).toBe(
+    'Wind warning until 16:20. Red warning from Thu 14:20.',
+  );
+});
+
 test('an incomplete report says so', () => {
   expect(summarize([inForce], false).sentence).toBe(
     'Wind warning until 16:20. Some warnings may be missing.',

@@ -8,7 +8,7 @@ const lake = buildReading({ name: 'Lake', distanceKm: 28, value: 15.2, isDaily: 
 const sea = buildReading({ name: 'Sea', distanceKm: 2, value: 13 });
 
 function summarize(data: WaterData, now = TEST_TIME) {
-  return summarizeWater(data, ORIGIN, createTestLocalizer(), now);
+  return summarizeWater(data, { place: ORIGIN, localizer: createTestLocalizer(), now });
 }
 
 test('leads with the nearest water of either kind', () => {
@@ -25,7 +25,7 @@ test.each([
   [17, 'pleasant for swimming'],
   [21, 'warm for swimming'],
 ])('%f °C is %s', (value, feel) => {
-  expect(summarize([[lake], [{ ...sea, value }]])).toMatchObject({ sentence: `The sea is ${feel}.` });
+  expect(summarize([[lake], [{ ...sea, value }]])).toMatchObject({ sentence: `The sea is ${feel}` });
 });
 
 test('lists the three nearest lakes at any distance', () => {

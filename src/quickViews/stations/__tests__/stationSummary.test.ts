@@ -1,7 +1,7 @@
 import { createTestLocalizer } from '../../../../test/support/createTestLocalizer';
 import { buildReading } from '../../../../test/support/observationBuilders';
 import { TEST_TIME } from '../../../../test/support/testTime';
-import { formatSource, formatSpokenSource } from '../stationText';
+import { formatSource, formatSpokenSource } from '../stationSummary';
 
 const localizer = createTestLocalizer();
 const reading = { ...buildReading({}), distanceKm: 5 };
@@ -17,5 +17,11 @@ test('a daily measurement has a date instead of a time', () => {
 test('a spoken source spells out the distance', () => {
   expect(formatSpokenSource(reading, localizer, TEST_TIME)).toBe(
     'Kumpula, 5 kilometres away, measured at 14:00',
+  );
+});
+
+test('a spoken forecast is not called a measurement', () => {
+  expect(formatSpokenSource({ ...reading, isForecast: true }, localizer, TEST_TIME)).toBe(
+    'Kumpula, 5 kilometres away, at 14:00',
   );
 });
