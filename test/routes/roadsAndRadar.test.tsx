@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createFakeRoadWeatherClient, SAMPLE_STATIONS } from '../../dev/fakes/roadWeatherFake';
 import { MALAGA, TAMPERE, UTSJOKI } from '../../dev/samplePlaces';
 import { getSquareBounds } from '../../src/domain/mercator';
+import { SECTION_IDS, type SectionId } from '../../src/domain/settings';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { ProviderError } from '../../src/services/http/ProviderError';
 import type { RadarClient } from '../../src/services/interfaces/RadarClient';
@@ -17,9 +18,12 @@ const NEWEST_TIME = TEST_TIME - 5 * MINUTE_MS;
 const OLDEST_TIME = NEWEST_TIME - 2 * HOUR_MS;
 const NETWORK_ERROR = new ProviderError('network', 'The request failed.');
 
-/** The hourly and daily lists would take most of each test's time. */
-function renderWithoutForecastLists(options: Parameters<typeof renderApp>[0]) {
-  return renderApp({ ...options, settings: { hiddenSections: ['hourly', 'daily'] } });
+/** The other sections would take most of each test's time. */
+function renderSection(sectionId: SectionId, options: Parameters<typeof renderApp>[0]) {
+  return renderApp({
+    ...options,
+    settings: { hiddenSections: SECTION_IDS.filter((id) => id !== sectionId) },
+  });
 }
 
 /** Without a Google Maps key, Android has the schematic map, which draws once it has a size. */
@@ -31,7 +35,7 @@ async function layOutMap() {
 }
 
 async function openSheet({ id }: { id: number }, roadWeather = createFakeRoadWeatherClient('default')) {
-  await renderWithoutForecastLists({
+  await renderSection('roadWeather', {
     places: [TAMPERE],
     path: `${ROADS_PATH}?stationId=${id}`,
     services: { roadWeather },
@@ -43,7 +47,7 @@ async function openSheet({ id }: { id: number }, roadWeather = createFakeRoadWea
 
 describe('road weather section', () => {
   test('lists the three nearest stations in order', async () => {
-    await renderWithoutForecastLists({ places: [TAMPERE] });
+    await renderSection('roadWeather', { places: [TAMPERE] });
     expect(screen.getAllByTestId('road-station-row').map((row) => row.props.accessibilityLabel)).toEqual([
       expect.stringMatching(/^Road 3, Lakalaiva, 4 kilometres, Dry, road temperature .*, Not slippery$/),
       expect.stringMatching(/^Road 12, Alasjärvi, 6 kilometres/),
@@ -52,19 +56,19 @@ describe('road weather section', () => {
   });
 
   test('is absent outside Finland', async () => {
-    await renderWithoutForecastLists({ places: [MALAGA] });
+    await renderSection('roadWeather', { places: [MALAGA] });
     expect(screen.queryByText('Road weather')).toBeNull();
   });
 
   test('says when no station is near', async () => {
-    await renderWithoutForecastLists({ places: [UTSJOKI] });
+    await renderSection('roadWeather', { places: [UTSJOKI] });
     expect(screen.getByText('No road weather station within 30 km.')).toBeOnTheScreen();
   });
 
   test('recovers from a failure on retry', async () => {
     const roadWeather = createFakeRoadWeatherClient('default');
     jest.spyOn(roadWeather, 'fetchStations').mockRejectedValueOnce(NETWORK_ERROR);
-    await renderWithoutForecastLists({ places: [TAMPERE], services: { roadWeather } });
+    await renderSection('roadWeather', { places: [TAMPERE], services: { roadWeather } });
 
     await fireEvent.press(within(screen.getByTestId('road-weather-section')).getByText('Try again'));
     await advanceTime();
@@ -73,7 +77,7 @@ describe('road weather section', () => {
   });
 
   test('gives no estimate from a cached reading of two hours ago', async () => {
-    await renderWithoutForecastLists({ places: [TAMPERE] });
+    await renderSection('roadWeather', { places: [TAMPERE] });
     await restartApp({ scenario: 'offline' }, 2 * HOUR_MS);
     expect(
       screen.getByLabelText('Road 3, Lakalaiva, 4 kilometres, Last reading 14:15, No estimate'),
@@ -83,14 +87,14 @@ describe('road weather section', () => {
 
 describe('road weather map', () => {
   test('opens from the section', async () => {
-    const { getPathname } = await renderWithoutForecastLists({ places: [TAMPERE] });
+    const { getPathname } = await renderSection('roadWeather', { places: [TAMPERE] });
     await fireEvent.press(screen.getByText('Map'));
     await advanceTime();
     expect(getPathname()).toBe(ROADS_PATH);
   });
 
   test('a marker opens its station', async () => {
-    await renderWithoutForecastLists({ places: [TAMPERE], path: ROADS_PATH });
+    await renderSection('roadWeather', { places: [TAMPERE], path: ROADS_PATH });
     await layOutMap();
 
     await fireEvent.press(screen.getByLabelText('Road 9 Kangasala, Ruutana: Not slippery'));
@@ -105,7 +109,7 @@ describe('road weather map', () => {
     jest.spyOn(roadWeather, 'fetchStations').mockResolvedValue(stations);
     const fetchMeasurements = jest.spyOn(roadWeather, 'fetchMeasurements').mockResolvedValue([]);
 
-    await renderWithoutForecastLists({ places: [TAMPERE], path: ROADS_PATH, services: { roadWeather } });
+    await renderSection('roadWeather', { places: [TAMPERE], path: ROADS_PATH, services: { roadWeather } });
 
     const loadedIds = fetchMeasurements.mock.calls.map(([stationId]) => stationId);
     expect(loadedIds).toEqual(expect.arrayContaining([0, 1, 2, 3, 4]));
@@ -161,7 +165,7 @@ describe('radar', () => {
   }
 
   async function renderRadar(path: string, radar = createRadar()) {
-    await renderWithoutForecastLists({
+    await renderSection('quickView', {
       places: [{ ...TAMPERE, quickViewId: path === '/' ? 'radar' : 'wind' }],
       path,
       services: { radar },
@@ -199,7 +203,8 @@ describe('radar', () => {
   });
 
   test('frames are not stored', async () => {
-    await renderRadar('/');
+    await renderRadar(RADAR_PATH);
+    await playFrames(3);
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('radar'))).toEqual([
       expect.stringContaining('radarNewestTime'),
     ]);
@@ -241,6 +246,13 @@ describe('radar', () => {
     await playFrames(2);
     expect(screen.getByText('The 12:15 image didn’t load.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Play')).toBeOnTheScreen();
+  });
+
+  test('an offline start of the detail does not claim to show cached data', async () => {
+    await renderRadar(RADAR_PATH);
+    await restartApp({ path: RADAR_PATH, scenario: 'offline' }, HOUR_MS);
+    expect(screen.getByText(/The 14:15 image didn’t load\.$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Showing data from/)).toBeNull();
   });
 
   test('a missing frame is named', async () => {

@@ -48,6 +48,7 @@ function defineSheetScreenshot(variant: string, stationId: number, options: Opti
 export const screenshots: Screenshot[] = [
   ...defineRoadScreenshots('autumn', TAMPERE),
   ...defineRoadScreenshots('winter', HELSINKI, { scenario: 'inSeason' }),
+  ...defineRoadScreenshots('january-night', TAMPERE, { time: '2027-01-20T04:50:00Z' }),
   ...defineRoadScreenshots('island', MARIEHAMN),
   ...defineRoadScreenshots('empty', UTSJOKI),
   ...defineRoadScreenshots('failed', TAMPERE, { scenario: 'failingProviders' }),

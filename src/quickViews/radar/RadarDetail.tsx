@@ -73,8 +73,10 @@ function RadarPlayer({ place, newestTime }: { place: Place; newestTime: number }
 
 export function RadarDetail({ place }: QuickViewProps) {
   const newestTime = useNewestFrameTime();
+  // The player states the age of its image. The stale notice would promise data that may not be shown.
+  const remoteData = newestTime.status === 'ready' ? { ...newestTime, isStale: false } : newestTime;
   return (
-    <QuickViewDetail remoteData={newestTime} providerIds={['fmi']}>
+    <QuickViewDetail remoteData={remoteData} providerIds={['fmi']}>
       {(time) => <RadarPlayer place={place} newestTime={time} />}
     </QuickViewDetail>
   );

@@ -62,6 +62,16 @@ describe('fetchStations', () => {
   });
 });
 
+test.each([
+  ['fetchStations', (index: number) => buildFeature(10_000 + index)],
+  ['fetchCameras', (index: number) => buildCamera([['01', true]], `C${10_000 + index}`)],
+] as const)('%s gives under 200 kB to store for 1,500 sites', async (method, buildSite) => {
+  const { client } = await createClient({
+    features: Array.from({ length: 1500 }, (_, index) => buildSite(index)),
+  });
+  expect(JSON.stringify(await client[method]()).length).toBeLessThan(200_000);
+});
+
 test('fetchStationNames accepts a station that lacks a language', async () => {
   const { client } = await createClient({ properties: { names: { fi: 'Tie 3 Tampere' } } });
   expect(await client.fetchStationNames(1)).toEqual({ fi: 'Tie 3 Tampere' });
