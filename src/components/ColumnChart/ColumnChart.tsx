@@ -1,7 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 
-import { colors } from '../../styles/tokens';
 import { ChartLabel } from '../TimeChart/ChartLabel';
 import { styles } from './ColumnChart.styles';
 
@@ -49,7 +48,7 @@ export function ColumnChart({ columns, height, minScaleMaximum = 0 }: ColumnChar
               </ChartLabel>
               <View style={[styles.bar, { height: barHeight, backgroundColor: color }]} />
             </View>
-            <ChartLabel color={colors.textSecondary}>{label}</ChartLabel>
+            <ChartLabel adjustsFontSizeToFit>{label}</ChartLabel>
           </View>
         );
       })}

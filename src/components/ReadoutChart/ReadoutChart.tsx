@@ -38,7 +38,8 @@ export function ReadoutChart<Point extends { time: number }>({
   const spokenStats = stats.map(({ label, value, spokenValue = value }) => `${label} ${spokenValue}`);
   return (
     <>
-      <AppText variant="label" color={colors.link}>
+      {/* One line, so that scrubbing cannot move the chart. */}
+      <AppText variant="label" color={colors.link} numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </AppText>
       <StatRow stats={stats} />

@@ -23,7 +23,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           key={label}
           accessible
           aria-label={`${label}: ${spokenValue}`}
-          style={!isStacked && styles.stat}
+          style={isStacked ? styles.stackedStat : styles.stat}
         >
           <AppText variant="footnote" color={colors.textSecondary}>
             {label}

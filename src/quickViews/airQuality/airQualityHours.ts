@@ -6,7 +6,7 @@ import type { Localizer } from '../../localization/localizer';
 import { colors } from '../../styles/tokens';
 
 const LEVELS = ['good', 'fair', 'moderate', 'poor', 'veryPoor', 'extremelyPoor'] as const;
-export type AirQualityLevel = (typeof LEVELS)[number];
+type AirQualityLevel = (typeof LEVELS)[number];
 
 export const LEVEL_COLORS: Record<AirQualityLevel, string> = {
   good: colors.level.good,

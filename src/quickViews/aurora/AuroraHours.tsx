@@ -44,7 +44,7 @@ export function AuroraHours({ data: { hours: allHours, thresholds, tonight, now 
 
   return (
     <DetailSection note={translate('aurora.chartNote', { ...thresholds })}>
-      <AppText weight="bold">
+      <AppText weight="bold" numberOfLines={1} adjustsFontSizeToFit>
         {`${timeLabel} · `}
         <AppText weight="bold" color={getChanceTextColor(hour.chance)}>
           {chanceLabel}

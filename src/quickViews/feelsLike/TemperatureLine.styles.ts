@@ -24,17 +24,7 @@ export const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.surface,
   },
-  feelsLikeDot: {
-    position: 'absolute',
-    top: 20,
-    width: 26,
-    height: 26,
-    marginLeft: -13,
-    borderRadius: radius.full,
-    borderWidth: 3,
-    borderColor: colors.surface,
-    backgroundColor: colors.consensus,
-  },
+  feelsLikeDot: { top: 20, width: 26, height: 26, marginLeft: -13, backgroundColor: colors.consensus },
   label: { position: 'absolute', top: 48, width: 160, marginLeft: -80 },
   feelsLikeLabel: { top: 0 },
 });

@@ -51,6 +51,22 @@ export function TemperatureLine({ weather }: { weather: HourPoint }) {
     (estimateLabelWidth(dewPoint.label) + estimateLabelWidth(air.label)) / 2 - (air.x - dewPoint.x);
   const labelShift = Math.max(0, labelOverlap) / 2;
 
+  function renderSideMarker({ x, color, label }: typeof air, labelOffset: number) {
+    return (
+      <>
+        <View style={[styles.dot, { left: x, backgroundColor: color }]} />
+        <ChartLabel
+          variant="footnote"
+          align="center"
+          color={color}
+          style={[styles.label, { left: x + labelOffset }]}
+        >
+          {label}
+        </ChartLabel>
+      </>
+    );
+  }
+
   return (
     <View
       accessible
@@ -73,9 +89,7 @@ export function TemperatureLine({ weather }: { weather: HourPoint }) {
               { left: Math.min(air.x, feelsLike.x), width: Math.abs(air.x - feelsLike.x) },
             ]}
           />
-          <View style={[styles.feelsLikeDot, { left: feelsLike.x }]} />
-          <View style={[styles.dot, { left: dewPoint.x, backgroundColor: dewPoint.color }]} />
-          <View style={[styles.dot, { left: air.x, backgroundColor: air.color }]} />
+          <View style={[styles.dot, styles.feelsLikeDot, { left: feelsLike.x }]} />
           <ChartLabel
             isEmphasized
             variant="footnote"
@@ -84,22 +98,8 @@ export function TemperatureLine({ weather }: { weather: HourPoint }) {
           >
             {feelsLike.label}
           </ChartLabel>
-          <ChartLabel
-            variant="footnote"
-            align="center"
-            color={dewPoint.color}
-            style={[styles.label, { left: dewPoint.x - labelShift }]}
-          >
-            {dewPoint.label}
-          </ChartLabel>
-          <ChartLabel
-            variant="footnote"
-            align="center"
-            color={air.color}
-            style={[styles.label, { left: air.x + labelShift }]}
-          >
-            {air.label}
-          </ChartLabel>
+          {renderSideMarker(dewPoint, -labelShift)}
+          {renderSideMarker(air, labelShift)}
         </>
       )}
     </View>

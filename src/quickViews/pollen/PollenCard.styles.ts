@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
-  cell: { width: '30.5%' },
-  stackedCell: { width: '100%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { width: '30%', flexGrow: 1 },
 });

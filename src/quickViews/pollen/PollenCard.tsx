@@ -5,7 +5,7 @@ import { POLLEN_SPECIES, type PollenBulletin, type PollenLevels } from '../../do
 import { HOUR_MS } from '../../domain/time';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useTextScale } from '../../hooks/useScaledWidth';
 import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import type { QuickViewProps } from '../QuickView';
 import { PollenMeter } from './PollenMeter';
@@ -21,10 +21,11 @@ import { POLLEN_PROVIDER_IDS, usePollen } from './usePollen';
 import { styles } from './PollenCard.styles';
 
 const CALENDAR_ROW_HEIGHT = 16;
+const MIN_CELL_WIDTH = 76;
 
 function SpeciesGrid({ levels }: { levels: PollenLevels }) {
   const localizer = useLocalizer();
-  const isStacked = useIsStackedLayout();
+  const minWidth = MIN_CELL_WIDTH * useTextScale();
   return (
     <View style={styles.grid}>
       {POLLEN_SPECIES.map((species) => {
@@ -34,7 +35,7 @@ function SpeciesGrid({ levels }: { levels: PollenLevels }) {
             key={species}
             accessible
             aria-label={`${name}: ${formatPollenLevel(levels[species], localizer)}`}
-            style={isStacked ? styles.stackedCell : styles.cell}
+            style={[styles.cell, { minWidth }]}
           >
             <AppText variant="caption" weight="medium">
               {name}

@@ -58,7 +58,13 @@ export function SeasonCalendar({ now, rowHeight }: { now: number; rowHeight: num
           {translate('pollen.monthInitials')
             .split(' ')
             .map((initial, index) => (
-              <ChartLabel key={index} align="center" isEmphasized={index === monthIndex} style={styles.month}>
+              <ChartLabel
+                key={index}
+                adjustsFontSizeToFit
+                align="center"
+                isEmphasized={index === monthIndex}
+                style={styles.month}
+              >
                 {initial}
               </ChartLabel>
             ))}

@@ -25,7 +25,7 @@ const MAX_BULLETIN_AGE_DAYS = 10;
 const FIRST_REPORTING_MONTH_INDEX = 2;
 const LAST_REPORTING_MONTH_INDEX = 8;
 
-export type PollenPeriod = 'observed' | 'forecast';
+type PollenPeriod = 'observed' | 'forecast';
 
 export interface PollenReport {
   bulletin: PollenBulletin;

@@ -30,7 +30,7 @@ export const UV_CATEGORIES = [
   { id: 'extreme', minimum: 11, color: colors.level.severe },
 ] as const;
 
-export interface UvSample {
+interface UvSample {
   time: number;
   uvIndex: number;
   clearSkyUvIndex: number | null;

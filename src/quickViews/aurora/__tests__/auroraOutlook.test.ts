@@ -128,7 +128,7 @@ describe('tonight', () => {
       'a storm behind overcast',
       { kpIntervals: buildPeak(5), cloudPct: 100 },
       'Unlikely tonight',
-      'Kp reaches 5, but clouds will hide the sky.',
+      'Kp 5 after dark, but clouds will hide the sky.',
     ],
     [
       'a storm with unknown cloud',
@@ -140,7 +140,7 @@ describe('tonight', () => {
       'moderate activity',
       { kpIntervals: buildPeak(3) },
       'Possible tonight',
-      'Low in the north 00:00–03:00. Kp 3 and 10 % cloud cover.',
+      'Look north 00:00–03:00. Kp 3 and 10 % cloud cover.',
     ],
     [
       'a storm only in daylight',
