@@ -4,7 +4,6 @@ import { ForecastBanner } from '../../components/ForecastNotice/ForecastBanner';
 import { MissingForecast } from '../../components/ForecastNotice/MissingForecast';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
-import { Skeleton } from '../../components/Skeleton/Skeleton';
 import type { Place } from '../../domain/place';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
@@ -12,8 +11,6 @@ import { usePlaceForecast } from '../../hooks/usePlaceForecast';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ComparisonTable } from './ComparisonTable';
 import { styles } from './CompareScreen.styles';
-
-const SKELETON_ROW_COUNT = 8;
 
 interface CompareScreenProps {
   place: Place;
@@ -38,18 +35,12 @@ export function CompareScreen({ place, initialDayNumber }: CompareScreenProps) {
       <View style={styles.banner}>
         <ForecastBanner forecast={forecast} onRetry={refresh} />
       </View>
-      {status === 'ready' && <ComparisonTable forecast={forecast} initialDayNumber={initialDayNumber} />}
-      {status === 'loading' && (
-        <ScrollContent accessible aria-label={translate('common.loading')}>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-            <Skeleton key={rowIndex} height={72} />
-          ))}
-        </ScrollContent>
-      )}
-      {(status === 'failed' || status === 'uncovered') && (
+      {status === 'failed' || status === 'uncovered' ? (
         <ScrollContent refreshControl={refreshControl}>
           <MissingForecast status={status} placeName={place.name} onRetry={refresh} />
         </ScrollContent>
+      ) : (
+        <ComparisonTable forecast={forecast} initialDayNumber={initialDayNumber} />
       )}
     </Screen>
   );

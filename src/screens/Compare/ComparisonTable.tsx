@@ -9,6 +9,7 @@ import { DayHeader } from './DayHeader';
 import { HourRow } from './HourRow';
 import { SourceHeader } from './SourceHeader';
 import { TableLegend } from './TableLegend';
+import { TableSkeleton } from './TableSkeleton';
 
 /** The narrowest table that clips no value, at the normal text size. */
 const MIN_TABLE_WIDTH = 300;
@@ -41,22 +42,26 @@ export function ComparisonTable({ forecast, initialDayNumber }: ComparisonTableP
     <ScrollView horizontal scrollEnabled={tableWidth > width} bounces={false}>
       <View style={{ width: tableWidth }}>
         <SourceHeader sources={sources} />
-        <FlashList
-          testID="comparison-table"
-          data={items}
-          keyExtractor={(item) => `${getItemType(item)} ${item.time}`}
-          getItemType={getItemType}
-          stickyHeaderIndices={dayIndexes}
-          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-          ListFooterComponent={TableLegend}
-          renderItem={({ item }) =>
-            isDay(item) ? (
-              <DayHeader time={item.time} isToday={item === days[0]} />
-            ) : (
-              <HourRow hour={item} sources={sources} isAgreementPending={isAgreementPending} />
-            )
-          }
-        />
+        {forecast.status === 'loading' ? (
+          <TableSkeleton />
+        ) : (
+          <FlashList
+            testID="comparison-table"
+            data={items}
+            keyExtractor={(item) => `${getItemType(item)} ${item.time}`}
+            getItemType={getItemType}
+            stickyHeaderIndices={dayIndexes}
+            initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+            ListFooterComponent={TableLegend}
+            renderItem={({ item }) =>
+              isDay(item) ? (
+                <DayHeader time={item.time} isToday={item === days[0]} />
+              ) : (
+                <HourRow hour={item} sources={sources} isAgreementPending={isAgreementPending} />
+              )
+            }
+          />
+        )}
       </View>
     </ScrollView>
   );
