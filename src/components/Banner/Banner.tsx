@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
@@ -13,6 +14,7 @@ interface BannerProps {
 }
 
 export function Banner({ icon: Icon, message, action }: BannerProps) {
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.banner}>
       <Icon size={18} color={colors.warning} />
@@ -20,7 +22,7 @@ export function Banner({ icon: Icon, message, action }: BannerProps) {
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
           <AppText variant="caption" weight="bold" color={colors.warning} align="right">
             {action.label}
           </AppText>

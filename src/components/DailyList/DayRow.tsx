@@ -32,8 +32,8 @@ export function DayRow({ day, forecast, scaleMinC, scaleMaxC, isExpanded, onPres
   const localizer = useLocalizer();
   const { formatDayLabel, formatDegrees, formatPrecipitation } = localizer;
   const textScale = useTextScale();
-  const isNarrow = useIsNarrowLayout();
   const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout() && !isStacked;
   const { consensus } = day;
   const temperatureStyle = { minWidth: TEMPERATURE_WIDTH * textScale };
   // A polar night has no sun to draw.

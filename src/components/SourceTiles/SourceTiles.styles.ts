@@ -16,8 +16,16 @@ export const styles = StyleSheet.create({
     borderRadius: radius.inset,
   },
   narrowTile: { paddingLeft: 7, paddingTop: 10 },
-  stackedTile: { flexBasis: 'auto' },
+  stackedTile: {
+    flexBasis: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: 9,
+  },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   narrowName: { flexDirection: 'column', alignItems: 'flex-start' },
+  detail: { width: '100%' },
   dimmed: { opacity: 0.7 },
 });

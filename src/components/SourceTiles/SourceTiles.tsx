@@ -75,7 +75,7 @@ export function SourceTiles({ sources, getValue, valueVariant, backgroundColor, 
                   </AppText>
                 )}
                 {detail !== undefined && (
-                  <AppText variant="micro" color={colors.textOnGradient}>
+                  <AppText variant="micro" color={colors.textOnGradient} style={styles.detail}>
                     {detail}
                   </AppText>
                 )}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText/AppText';
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
@@ -49,9 +50,11 @@ export function CurveSourceRows({ curve, sample, context, focusedSourceId, onFoc
               <SourceMarker sourceId={id} size={9} />
             </View>
           }
-          value={text}
-          valueColor={isCounted ? colors.text : colors.textSecondary}
-          trailing={false}
+          trailing={
+            <AppText weight="bold" color={isCounted ? colors.text : colors.textSecondary}>
+              {text}
+            </AppText>
+          }
           spokenLabel={[title, spokenText, status].filter(isPresent).join(', ')}
           isSelected={isFocused}
           onPress={hasLine || isFocused ? toggleFocus : undefined}

@@ -23,7 +23,7 @@ export const CurveSummary = memo(function CurveSummary({ curve, context }: Curve
           key={title + subtitle}
           title={title}
           subtitle={subtitle}
-          value={quantity?.text}
+          trailing={quantity && <AppText weight="bold">{quantity.text}</AppText>}
           spokenLabel={[title, subtitle, quantity?.spokenText].filter(Boolean).join(', ')}
         />
       ))}

@@ -26,13 +26,12 @@ export const PrecipitationTotals = memo(function PrecipitationTotals({ context }
   );
   const sourceRows = SOURCE_IDS.map((id) => {
     const name = translate(`weather.source.${id}`);
-    return forecast.enabledSourceIds.includes(id)
-      ? { label: name, totalMm: values[id], color: colors.source[id] }
-      : {
-          label: `${name}, ${translate('weather.sourceStatus.disabled')}`,
-          totalMm: values[id],
-          color: colors.outline,
-        };
+    const isEnabled = forecast.enabledSourceIds.includes(id);
+    return {
+      label: isEnabled ? name : `${name}, ${translate('weather.sourceStatus.disabled')}`,
+      totalMm: values[id],
+      color: isEnabled ? colors.source[id] : colors.outline,
+    };
   });
   const rows = [
     { label: translate('weather.consensus'), totalMm: consensus, color: colors.consensus },
