@@ -27,7 +27,7 @@ export interface PrecipitationVote {
   sourceCount: number;
 }
 
-export interface AgreementOutlook {
+interface AgreementOutlook {
   current: TemperatureComparison;
   /** The next hour of low agreement. null when there is none, or when agreement is low already. */
   split: TemperatureComparison | null;
@@ -74,7 +74,8 @@ function findPrecipitationVote(
     return [
       {
         time: hour.time,
-        type: getPrecipitationType(wettest),
+        // A wet consensus gives the type that the hourly strip shows.
+        type: getPrecipitationType(isWet(hour.consensus.precipMm) ? hour.consensus : wettest),
         wetSourceCount: wetPoints.length,
         sourceCount: hour.consensus.sourceCount,
       },

@@ -23,11 +23,11 @@ export function CurrentConditions({ consensus, today, isDaylight }: CurrentCondi
   const condition = translate(`weather.symbol.${consensus.symbol}`);
 
   function listDetails(format: (tempC: number) => string): string[] {
-    return [
-      translate('card.feelsLike', { value: format(computeFeelsLikeC(consensus)) }),
-      translate('card.high', { value: format(today.maxC) }),
-      translate('card.low', { value: format(today.minC) }),
-    ];
+    const feelsLike = translate('card.feelsLike', { value: format(computeFeelsLikeC(consensus)) });
+    const [high, low] = [format(today.maxC), format(today.minC)];
+    // Late in the evening the rest of the day has no range to give.
+    if (high === low) return [feelsLike];
+    return [feelsLike, translate('card.high', { value: high }), translate('card.low', { value: low })];
   }
 
   const spokenParts = [

@@ -27,7 +27,8 @@ function describeCurrentHour(
 ): string {
   const { translate, formatDegreeDifference } = localizer;
   const spread = formatDegreeDifference(spreadC, 1);
-  if (!outlier) return translate('card.sentence.twoApart', { spread });
+  if (!outlier)
+    return translate(spreadC === 0 ? 'card.sentence.twoEqual' : 'card.sentence.twoApart', { spread });
   if (agreement === 'low')
     return translate('card.sentence.threeDiffer', { spread, outlier: describeOutlier(outlier, localizer) });
   if (spreadC === 0) return translate('card.sentence.threeEqual');
@@ -59,7 +60,7 @@ function describePrecipitation(
   { translate, formatMoment }: Localizer,
 ): string {
   const values = {
-    type: translate(`card.precipitationType.${type}`),
+    type: translate(`precipitation.object.${type}`),
     moment: time <= now ? translate('card.sentence.now') : formatMoment(time, now),
     count: wetSourceCount,
     sourceCount,

@@ -20,6 +20,18 @@ test('promises no dry day when only one source has its end', () => {
   expect(describeSources({ fmi: buildHourPoints(6), metno: buildRain(20) })).not.toContain('dry');
 });
 
+test('two equal sources agree instead of being 0.0° apart', () => {
+  expect(describeSources({ fmi: buildConstant(10), metno: buildConstant(10) })).toMatch(
+    /^Two sources, in exact agreement/,
+  );
+});
+
+test('names the type of the consensus, not that of the wettest source', () => {
+  const sleet = buildHourPoints(24, () => ({ precipMm: 0.5, symbol: 'sleet' }));
+  const snow = buildHourPoints(24, () => ({ precipMm: 2, symbol: 'snow' }));
+  expect(describeSources({ fmi: sleet, metno: sleet, openmeteo: snow })).toContain('All expect sleet now.');
+});
+
 test('names the source that differs now', () => {
   expect(
     describeSources({ fmi: buildConstant(5), metno: buildConstant(9), openmeteo: buildConstant(10) }),
