@@ -18,9 +18,11 @@ function BrowserPlacePager({ selectedIndex, onSelect, children }: PlacePagerProp
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
 
-  useEffect(() => {
+  function showSelectedPage() {
     scrollViewRef.current?.scrollTo({ x: selectedIndex * width, animated: false });
-  }, [selectedIndex, width]);
+  }
+
+  useEffect(showSelectedPage, [selectedIndex, width]);
 
   return (
     <ScrollView
@@ -30,6 +32,8 @@ function BrowserPlacePager({ selectedIndex, onSelect, children }: PlacePagerProp
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
+      // A pager behind another screen has no size and cannot scroll.
+      onLayout={showSelectedPage}
       onScroll={({ nativeEvent }) => {
         const position = nativeEvent.contentOffset.x / width;
         const index = Math.round(position);

@@ -25,7 +25,6 @@ interface RemoteDataOptions<Data> {
   /** The result is stored as JSON and must stay under 200 kB. */
   fetchData: () => Promise<Data>;
   refreshMs: number;
-  isEnabled?: boolean;
 }
 
 /** False inside a pager card that is mounted but off screen. */
@@ -36,7 +35,6 @@ export function useRemoteData<Data>({
   queryKey,
   fetchData,
   refreshMs,
-  isEnabled = true,
 }: RemoteDataOptions<Data>): RemoteData<Data> {
   const isShown = use(IsShownContext);
   const now = useNow(FORECAST_CLOCK_STEP_MS);
@@ -47,7 +45,7 @@ export function useRemoteData<Data>({
   } = useQuery({
     queryKey,
     queryFn: async () => ({ data: await fetchData(), fetchedAt: Date.now() }),
-    enabled: isShown && isEnabled,
+    enabled: isShown,
     ...getRefreshOptions(refreshMs),
   });
   const retry = () => void refetch({ cancelRefetch: false });

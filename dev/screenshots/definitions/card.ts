@@ -7,15 +7,15 @@ import type { Screenshot } from '../Screenshot';
 const places = SAMPLE_PLACES.slice(0, 4);
 const TABLE_PATH = '/place/tampere/compare';
 
-/** Breaks number formatting and opens the table. */
+/** Breaks the formatting of one-decimal numbers, which an expanded day shows. */
 async function causeRenderError({ page, problems }: AppPage, translate: Translate) {
-  await page
-    .getByText(translate('card.compare'), { exact: true })
-    .first()
-    .evaluate((link: HTMLElement) => {
-      Object.assign(Number.prototype, { toFixed: null });
-      link.click();
-    });
+  await page.evaluate(`{
+    const { toFixed } = Number.prototype;
+    Number.prototype.toFixed = function (decimalCount) {
+      return toFixed.call(this, decimalCount === 1 ? -1 : decimalCount);
+    };
+    document.querySelector('[aria-expanded]').click();
+  }`);
   await page.getByText(translate('common.crashTitle')).waitFor();
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
   problems.length = 0;
@@ -35,6 +35,7 @@ export const screenshots: Screenshot[] = [
     places: [DELHI],
     settings: { units: { temperature: 'fahrenheit', wind: 'mph' } },
   },
+  { name: 'card-late-evening', places: [TAMPERE], time: '2027-01-11T21:40:00Z' },
   { name: 'card-low-agreement', places, scenario: 'lowAgreement' },
   { name: 'card-slow-source', places: [MALAGA], scenario: 'slowSource', showsLoading: true },
   {
@@ -59,7 +60,7 @@ export const screenshots: Screenshot[] = [
   },
   { name: 'card-no-connection', places, scenario: 'offline' },
   { name: 'card-deep-link', places: SAMPLE_PLACES, path: `/place/${UTSJOKI.id}` },
-  { name: 'recovery', places, prepare: causeRenderError },
+  { name: 'recovery', places: [TAMPERE], prepare: causeRenderError },
   { name: 'compare', places, path: TABLE_PATH },
   { name: 'compare-later-day', places, path: `${TABLE_PATH}?day=20725` },
   {

@@ -30,7 +30,7 @@ export function PlaceTabs({ places, selectedId, onSelect }: PlaceTabsProps) {
 
   // Centres the selected pill. The three layouts arrive in any order, and a scroll stops at `contentWidth`.
   useEffect(() => {
-    if (!selectedLayout) return;
+    if (!selectedLayout || viewportWidth === 0) return;
     const margin = Math.max(0, viewportWidth - selectedLayout.width) / 2;
     scrollViewRef.current?.scrollTo({ x: clamp(selectedLayout.x - margin, 0, contentWidth) });
   }, [selectedLayout, viewportWidth, contentWidth]);
