@@ -47,19 +47,21 @@ function measureOverflowHeight(page: Page): Promise<number> {
   });
 }
 
-/** Returns the console problems of the page. */
+/** Opens the app once and captures it at each of `widths`. Returns the console problems of the page. */
 async function capture(
   browser: Browser,
   serverUrl: string,
   screenshot: Screenshot,
   language: Language,
+  widths: readonly number[],
 ): Promise<string[]> {
   const translate = createTranslator(language);
   const app = await openApp(browser, serverUrl, { ...screenshot, language });
   const { page } = app;
   // A card beside the visible one is aria-hidden, and its quick view does not load.
+  // A chart draws its plot after its first layout.
   const placeholders = page.locator(
-    `[aria-label="${translate('common.loading')}"]:not([aria-hidden="true"] *)`,
+    `:is([aria-label="${translate('common.loading')}"], [data-testid="time-chart"]:not(:has(svg))):not([aria-hidden="true"] *)`,
   );
   async function waitUntilLoaded() {
     await page.waitForTimeout(SETTLE_MS);
@@ -68,11 +70,14 @@ async function capture(
 
   try {
     await waitUntilLoaded();
-    await screenshot.prepare?.(app, translate);
-    for (const width of options.widths.split(',').map(Number)) {
+    for (const width of widths) {
       const height = VIEWPORT_HEIGHTS[width] ?? 844;
       await page.setViewportSize({ width, height });
       await waitUntilLoaded();
+      if (screenshot.prepare) {
+        await screenshot.prepare(app, translate);
+        await waitUntilLoaded();
+      }
       if (screenshot.isFullHeight) {
         await page.setViewportSize({ width, height: height + (await measureOverflowHeight(page)) });
         await waitUntilLoaded();
@@ -90,14 +95,19 @@ async function capture(
 async function main() {
   const screenshots = (await loadDefinitions()).filter(({ name }) => new RegExp(options.filter).test(name));
   const languages = LANGUAGES.filter((language) => options.languages.split(',').includes(language));
+  const widths = options.widths.split(',').map(Number);
   const server = await startDevServer();
   const browser = await launchChromium();
   const limit = pLimit(Number(options.jobs));
 
   async function captureAndReport(screenshot: Screenshot, language: Language) {
-    const problems = await capture(browser, server.url, screenshot, language).catch((error) => [
-      String(error),
-    ]);
+    // A prepared state, such as an open sheet, keeps the size of its viewport, so each width starts anew.
+    const widthGroups = screenshot.prepare ? widths.map((width) => [width]) : [widths];
+    const problems: string[] = [];
+    for (const widthGroup of widthGroups) {
+      const result = capture(browser, server.url, screenshot, language, widthGroup);
+      problems.push(...(await result.catch((error) => [String(error)])));
+    }
     console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${language} ${screenshot.name}`);
     for (const problem of new Set(problems)) console.log(`     ${problem.slice(0, 400)}`);
     if (problems.length > 0) process.exitCode = 1;
