@@ -9,6 +9,8 @@ import { formatSpell } from '../curves/curveTexts';
 import { CONSENSUS_LEGEND_ITEM } from '../curves/legendItems';
 
 const MIN_SPELL_MS = 2 * HOUR_MS;
+/** After a longer partly cloudy time, the next spell is not what ends the current one. */
+const MAX_TRANSITION_MS = 6 * HOUR_MS;
 const SKY_BY_SYMBOL: Record<string, Sky> = { clear: 'clear', mostlyClear: 'clear', cloudy: 'overcast' };
 
 type Sky = 'clear' | 'overcast';
@@ -39,7 +41,8 @@ function describeRange(context: CurveContext): string {
     .sort((left, right) => left.start - right.start);
   if (!first) return translate('cloudiness.variable');
   const sky = translate(`cloudiness.sky.${first.sky}`);
-  if (first.start > now || !second) return `${sky} ${formatSpell(first, context)}`;
+  if (first.start > now || !second || second.start - first.end > MAX_TRANSITION_MS)
+    return `${sky} ${formatSpell(first, context)}`;
   return translate(`cloudiness.turning.${second.sky}`, { moment: formatMoment(second.start, now) });
 }
 

@@ -12,6 +12,7 @@ test.each<[string, (hourIndex: number) => number | null]>([
   ['Mostly clear until Thu 06:00', (hourIndex) => (hourIndex < 16 ? 10 : 60)],
   ['Mostly clear now, overcast at 20:00', (hourIndex) => (hourIndex < 6 ? 10 : 95)],
   ['Overcast now, clearing tomorrow at 09:00', (hourIndex) => (hourIndex < 19 ? 95 : 10)],
+  ['Overcast until 18:00', (hourIndex) => (hourIndex < 4 ? 95 : hourIndex < 30 ? 60 : 10)],
   ['Overcast from 18:00 to 22:00', (hourIndex) => (hourIndex >= 4 && hourIndex < 8 ? 90 : 60)],
   ['Mostly clear from Fri 00:00 on', (hourIndex) => (hourIndex < 34 ? 60 : 20)],
 ])('the sentence reads "%s"', (expected, getCloudPct) => {
