@@ -11,10 +11,10 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { BAR_CENTER_MS, formatCursorTime } from '../chartParts';
 import { DetailHero } from '../frame/DetailHero';
-import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
+import { EmptySection } from '../stations/EmptySection';
 import { buildAirQualityChart } from './airQualityChart';
 import {
   describeTrend,
@@ -38,7 +38,13 @@ function AirQualitySections({ forecast }: { forecast: AirQualityForecast }) {
   const spec = useMemo(() => buildAirQualityChart(hours, now, localizer), [hours, now, localizer]);
   const [current] = hours;
   const { point: hour, buildCursor } = useChartCursor(hours, current, BAR_CENTER_MS);
-  if (!current || !hour) return <DetailMessage message={translate('airQuality.noCurrentData')} />;
+  if (!current || !hour)
+    return (
+      <EmptySection
+        title={translate('airQuality.indexName')}
+        message={translate('airQuality.noCurrentData')}
+      />
+    );
 
   const timeLabel = formatCursorTime(hour.time, current.time, localizer);
   const levelLabel = translate(`airQuality.level.${hour.level}`);

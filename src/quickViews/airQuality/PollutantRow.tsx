@@ -2,8 +2,12 @@ import { Row } from '../../components/Row/Row';
 import { Swatch } from '../../components/Swatch/Swatch';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
-import { getAirQualityLevel, LEVEL_COLORS, type PollutantReading } from './airQualityHours';
-import { formatConcentration } from './formatConcentration';
+import {
+  formatConcentration,
+  getAirQualityLevel,
+  LEVEL_COLORS,
+  type PollutantReading,
+} from './airQualityHours';
 
 export function PollutantRow({
   reading: { pollutant, concentration, index },

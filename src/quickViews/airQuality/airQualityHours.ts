@@ -3,6 +3,7 @@ import { greatest } from 'd3-array';
 import { getHourlyValue, POLLUTANTS, type AirQualityForecast, type Pollutant } from '../../domain/airQuality';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import type { Localizer } from '../../localization/localizer';
+import { MISSING_VALUE } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
 
 const LEVELS = ['good', 'fair', 'moderate', 'poor', 'veryPoor', 'extremelyPoor'] as const;
@@ -88,4 +89,12 @@ export function describeTrend(
     level: translate(`airQuality.changesTo.${change.level}`),
     moment: formatMoment(change.time, current.time),
   });
+}
+
+export function formatConcentration(concentration: number | null, { translate, formatNumber }: Localizer) {
+  if (concentration === null) return { value: MISSING_VALUE, spokenValue: translate('common.noData') };
+  return {
+    value: `${formatNumber(concentration)} µg/m³`,
+    spokenValue: translate('airQuality.spokenConcentration', { count: Math.round(concentration) }),
+  };
 }

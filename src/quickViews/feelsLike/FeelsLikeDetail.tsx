@@ -6,24 +6,19 @@ import { LevelGauge } from '../../components/LevelScale/LevelGauge';
 import { LevelScale } from '../../components/LevelScale/LevelScale';
 import { Row } from '../../components/Row/Row';
 import { RowGroup } from '../../components/RowGroup/RowGroup';
-import {
-  computeFeelsLikeC,
-  computeHumidityEffectC,
-  computeWindEffectC,
-  resolveDewPointC,
-} from '../../domain/feelsLike';
+import { computeFeelsLikeC, resolveDewPointC } from '../../domain/feelsLike';
 import { SOURCE_IDS, type ConsensusPoint } from '../../domain/forecast';
 import { useForecastData } from '../../hooks/useForecastData';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { colors } from '../../styles/tokens';
 import { DetailHero } from '../frame/DetailHero';
-import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
+import { EmptySection } from '../stations/EmptySection';
 import { buildTemperatureStat, getTemperatureGauge } from '../temperatureChart';
 import {
-  buildEffectStat,
+  buildEffectStats,
   classifyComfort,
   COMFORT_LEVELS,
   describeCause,
@@ -43,6 +38,7 @@ const COMFORT_COLORS = {
 function EffectRows({ weather }: { weather: ConsensusPoint }) {
   const localizer = useLocalizer();
   const { translate } = localizer;
+  const { wind, humidity } = buildEffectStats(weather, localizer);
   const rows = [
     {
       Icon: Thermometer,
@@ -50,13 +46,13 @@ function EffectRows({ weather }: { weather: ConsensusPoint }) {
     },
     {
       Icon: Wind,
-      stat: buildEffectStat(translate('feelsLike.wind'), computeWindEffectC(weather), localizer),
+      stat: wind,
       reading: localizer.formatWindSpeed(weather.windMs),
       spokenReading: localizer.formatSpokenWindSpeed(weather.windMs),
     },
     {
       Icon: Droplets,
-      stat: buildEffectStat(translate('feelsLike.humidity'), computeHumidityEffectC(weather), localizer),
+      stat: humidity,
       reading: localizer.formatPercent(weather.humidityPct),
       spokenReading: localizer.formatSpokenPercent(weather.humidityPct),
     },
@@ -105,7 +101,8 @@ export function FeelsLikeDetail({ place, forecast }: QuickViewProps) {
 
   function renderContent() {
     const weather = forecast.hours[0]?.consensus;
-    if (!weather) return <DetailMessage message={translate('feelsLike.empty')} />;
+    if (!weather)
+      return <EmptySection title={translate('feelsLike.caption')} message={translate('feelsLike.empty')} />;
     const feelsLikeC = computeFeelsLikeC(weather);
     return (
       <>

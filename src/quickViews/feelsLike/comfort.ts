@@ -71,3 +71,15 @@ export function buildEffectStat(label: string, effectC: number, localizer: Local
     }),
   };
 }
+
+/** How much the wind and the humidity each change the feels-like temperature. */
+export function buildEffectStats(weather: HourPoint, localizer: Localizer) {
+  return {
+    wind: buildEffectStat(localizer.translate('feelsLike.wind'), computeWindEffectC(weather), localizer),
+    humidity: buildEffectStat(
+      localizer.translate('feelsLike.humidity'),
+      computeHumidityEffectC(weather),
+      localizer,
+    ),
+  };
+}

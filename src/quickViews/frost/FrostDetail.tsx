@@ -9,9 +9,9 @@ import { summarizeFrostNights, type GroundTemperature } from '../../domain/frost
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { DetailHero } from '../frame/DetailHero';
-import { DetailMessage } from '../frame/DetailMessage';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
+import { EmptySection } from '../stations/EmptySection';
 import { describeFrost, describeNight, RISK_COLORS, SUMMARY_NIGHT_COUNT } from './frostText';
 import { GroundTemperatureChart } from './GroundTemperatureChart';
 import { useGroundTemperatures } from './useGroundTemperatures';
@@ -28,7 +28,7 @@ function FrostSections({ temperatures }: { temperatures: readonly GroundTemperat
     [temperatures, timeZone, now],
   );
   if (nights.every((night) => night.risk === 'unknown'))
-    return <DetailMessage message={translate('frost.empty')} />;
+    return <EmptySection title={translate('frost.nights')} message={translate('frost.empty')} />;
 
   const summary = describeFrost(nights.slice(0, SUMMARY_NIGHT_COUNT), now, localizer);
   return (

@@ -10,10 +10,10 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { capitalize } from '../../localization/timeFormatters';
 import { colors } from '../../styles/tokens';
 import { DetailHero } from '../frame/DetailHero';
-import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
+import { EmptySection } from '../stations/EmptySection';
 import { buildTemperatureStat, getTemperatureGauge } from '../temperatureChart';
 import { describeOutlook, describeRange, type Outlook, type OutlookDay } from './outlook';
 import { buildOutlookSpec } from './outlookChart';
@@ -82,7 +82,7 @@ export function LongRangeDetail({ place }: QuickViewProps) {
         outlook ? (
           <OutlookSections outlook={outlook} />
         ) : (
-          <DetailMessage message={translate('longRange.empty')} />
+          <EmptySection title={translate('longRange.caption')} message={translate('longRange.empty')} />
         )
       }
     </QuickViewDetail>

@@ -59,15 +59,8 @@ export function buildPollenReport(
   const period = hasForecast && getDaysSince(bulletin.forecastStartDate) >= 0 ? 'forecast' : 'observed';
   const sites = sortByDistance(bulletin.sites, place);
   const site = sites.find((candidate) => findWorstLevel(candidate[period]));
-  return (
-    site && {
-      bulletin,
-      site,
-      sites,
-      period,
-      shownPeriods: hasForecast ? ['observed', 'forecast'] : ['observed'],
-    }
-  );
+  const shownPeriods: PollenPeriod[] = hasForecast ? ['observed', 'forecast'] : ['observed'];
+  return site && { bulletin, site, sites, period, shownPeriods };
 }
 
 export function formatPollenLevel(level: PollenLevel | undefined, { translate }: Localizer): string {

@@ -15,10 +15,10 @@ import { capitalize } from '../../localization/timeFormatters';
 import { AIR_QUALITY_PROVIDER_IDS, useAirQuality } from '../airQuality/useAirQuality';
 import { formatCursorTime } from '../chartParts';
 import { DetailHero } from '../frame/DetailHero';
-import { DetailMessage } from '../frame/DetailMessage';
 import { DetailSection } from '../frame/DetailSection';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
 import type { QuickViewProps } from '../QuickView';
+import { EmptySection } from '../stations/EmptySection';
 import { buildUvChart } from './uvChart';
 import {
   buildUvOutlook,
@@ -119,7 +119,7 @@ function UvForecast({ forecast }: { forecast: AirQualityForecast }) {
   return outlook ? (
     <UvSections outlook={outlook} />
   ) : (
-    <DetailMessage message={translate('uvIndex.noCurrentData')} />
+    <EmptySection title={translate('uvIndex.chartLabel')} message={translate('uvIndex.noCurrentData')} />
   );
 }
 

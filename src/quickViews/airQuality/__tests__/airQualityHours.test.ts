@@ -6,11 +6,11 @@ import { buildAirQualityChart } from '../airQualityChart';
 import {
   describeTrend,
   findMainPollutant,
+  formatConcentration,
   getAirQualityLevel,
   getPollutantReadings,
   getUpcomingHours,
 } from '../airQualityHours';
-import { formatConcentration } from '../formatConcentration';
 
 const CURRENT_HOUR = floorToHour(TEST_TIME);
 const english = createTestLocalizer();
