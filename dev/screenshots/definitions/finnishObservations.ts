@@ -18,7 +18,12 @@ const restartOffline: Screenshot['prepare'] = async ({ page, restart }) => {
 
 export const screenshots: Screenshot[] = [
   ...VIEW_IDS.flatMap((viewId) => [
-    ...defineQuickViewScreenshots(viewId, 'in-season', { place: HELSINKI, scenario: 'inSeason' }),
+    ...defineQuickViewScreenshots(viewId, 'in-season', {
+      place: HELSINKI,
+      scenario: 'inSeason',
+      settings: { hiddenSections: ['hourly', 'daily', 'roadWeather'] },
+      isFullHeight: true,
+    }),
     ...defineQuickViewScreenshots(viewId, 'failed', { scenario: 'failingProviders' }),
     ...defineQuickViewScreenshots(viewId, 'stale', {
       place: HELSINKI,

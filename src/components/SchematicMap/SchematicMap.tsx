@@ -83,7 +83,7 @@ export function SchematicMap({
       </GestureDetector>
       <View aria-hidden style={[styles.northMark, styles.inert]}>
         <Navigation2 size={11} color={colors.text} fill={colors.text} />
-        <ChartLabel isEmphasized>{translate('units.compass.n')}</ChartLabel>
+        <ChartLabel isEmphasized>{translate('map.north')}</ChartLabel>
       </View>
       {isInteractive && (
         <View style={styles.zoomButtons}>

@@ -1,6 +1,6 @@
 import { defineStrings } from '../defineStrings';
 
 export const map = defineStrings({
-  en: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
-  fi: { zoomIn: 'Lähennä', zoomOut: 'Loitonna' },
+  en: { zoomIn: 'Zoom in', zoomOut: 'Zoom out', north: 'N' },
+  fi: { zoomIn: 'Lähennä', zoomOut: 'Loitonna', north: 'P' },
 });

@@ -19,7 +19,6 @@ export const waves = defineStrings({
     easing: 'Easing to %{height} %{moment}.',
     steady: 'Little change ahead.',
     forecastSentence: '%{description} (forecast)',
-    remoteSentence: '%{description}. This is the nearest sea area.',
     missingBuoy: {
       failed: 'Buoy readings didn’t load.',
       lifted: 'The buoys are lifted for winter and return in spring.',
@@ -33,8 +32,8 @@ export const waves = defineStrings({
     heightLabel: 'Height',
     periodLabel: 'Period',
     directionLabel: 'From',
-    heightNote:
-      'The wave height is the mean of the highest third of the waves. A single wave can be almost twice as high.',
+    heightTitle: 'Significant wave height',
+    heightNote: 'The mean of the highest third of the waves. A single wave can be almost twice as high.',
     forecastTitle: 'Forecast',
     forecastNote: 'The forecast point is at sea, %{distance} away. Lakes aren’t covered.',
     buoysTitle: 'Wave buoys',
@@ -53,11 +52,10 @@ export const waves = defineStrings({
       veryRough: 'Erittäin kovaa aallokkoa',
     },
     period: 'jakso %{seconds} s',
-    rising: 'Aallokko kasvaa %{height}:iin %{moment}.',
-    easing: 'Aallokko laantuu %{height}:iin %{moment}.',
+    rising: 'Aallokko kasvaa ja on %{height} %{moment}.',
+    easing: 'Aallokko laantuu ja on %{height} %{moment}.',
     steady: 'Aallokko pysyy lähes ennallaan.',
     forecastSentence: '%{description} (ennuste)',
-    remoteSentence: '%{description}. Tämä on lähin merialue.',
     missingBuoy: {
       failed: 'Poijujen mittaukset eivät latautuneet.',
       lifted: 'Poijut on nostettu talveksi. Ne lasketaan takaisin keväällä.',
@@ -71,8 +69,9 @@ export const waves = defineStrings({
     heightLabel: 'Korkeus',
     periodLabel: 'Jakso',
     directionLabel: 'Suunta',
+    heightTitle: 'Merkitsevä aallonkorkeus',
     heightNote:
-      'Merkitsevä aallonkorkeus on aaltojen korkeimman kolmanneksen keskiarvo. Yksittäinen aalto voi olla lähes kaksinkertainen.',
+      'Aaltojen korkeimman kolmanneksen keskiarvo. Yksittäinen aalto voi olla lähes kaksinkertainen.',
     forecastTitle: 'Ennuste',
     forecastNote: 'Aaltomallin lähin avomeripiste on %{distance}:n päässä. Malli ei kata järviä.',
     buoysTitle: 'Aaltopoijut',

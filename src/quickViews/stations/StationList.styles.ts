@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
   compactList: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  track: { width: '52%', borderRadius: radius.full, backgroundColor: colors.divider },
+  track: { width: '42%', borderRadius: radius.full, backgroundColor: colors.divider },
   bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radius.full },
 });

@@ -15,6 +15,7 @@ import type { QuickView, QuickViewProps } from '../QuickView';
 import { styles } from './createStationView.styles';
 import {
   formatDistanceAndTime,
+  formatSpokenSource,
   type EmptySummary,
   type StationContext,
   type StationSummary,
@@ -83,6 +84,7 @@ export function createStationView<Data, Summary extends StationSummary>({
         <>
           <DetailHero
             caption={`${source.name}\n${formatDistanceAndTime(source, localizer, now)}`}
+            spokenCaption={formatSpokenSource(source, localizer, now)}
             value={value}
             unit={unit}
             spokenValue={spokenHeadline}

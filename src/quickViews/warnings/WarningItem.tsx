@@ -19,7 +19,7 @@ export function WarningItem({ warning }: { warning: WeatherWarning }) {
   const { event, description, impacts, areaName } = warning.texts[localizer.language];
   const level = `${translate(`warnings.level.${warning.level}`)} · ${translate(`warnings.meaning.${warning.level}`)}`;
   const period = [warning.start, warning.end]
-    .map((time) => `${formatDayLabel(time, now)} ${formatTime(time)}`)
+    .map((time) => `${formatDayLabel(time, now)}\u00A0${formatTime(time)}`)
     .join(' – ');
   const spokenParts = [
     event,

@@ -18,7 +18,7 @@ const ARROW_PATH = 'M0 0v22M-8 14l8 8l8-8';
 export function WaveCompass({ directionDeg }: { directionDeg: number }) {
   const { formatCompassPoint } = useLocalizer();
   return (
-    <PictureDisc size={84}>
+    <PictureDisc size={84} tickAnglesDeg={[45, 135, 225, 315]}>
       {CARDINAL_LABELS.map((label) => (
         <Text
           key={label.directionDeg}

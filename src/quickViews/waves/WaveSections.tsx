@@ -30,7 +30,7 @@ function buildStats({ value, periodS, directionDeg }: WaveState, localizer: Loca
     directionDeg === null
       ? missing
       : {
-          value: `${formatCompassPoint(directionDeg)} ${formatNumber(directionDeg)}°`,
+          value: capitalize(formatCompassPoint(directionDeg)),
           spokenValue: formatOriginDirection(directionDeg),
         };
   const height = { value: quantity.formatValue(value), spokenValue: quantity.formatSpokenValue(value) };
@@ -97,7 +97,7 @@ export function WaveSections({ summary, onRetry }: { summary: WaveSummary; onRet
     <>
       {renderForecast()}
       {renderBuoys()}
-      <DetailSection note={translate('waves.heightNote')} />
+      <DetailSection title={translate('waves.heightTitle')} note={translate('waves.heightNote')} />
     </>
   );
 }

@@ -88,25 +88,20 @@ export function summarizeWaves(data: WaveData, context: StationContext): WaveSum
   const source = [buoy, modelled].find(isWithinSeaArea) ?? buoy ?? modelled;
   if (!source) return summarizeMissingWaves(data, context);
 
-  const summary: Omit<WaveSummary, 'sentence'> = {
+  const description = describeWaves(source, localizer);
+  const summary: WaveSummary = {
     ...summarizeSource(source, createWaveQuantity(localizer)),
+    sentence: source.isForecast ? translate('waves.forecastSentence', { description }) : description,
     readings,
     forecast,
     hasForecastFailed: fullForecast === null,
     missingBuoyReason: getMissingBuoyReason(allBuoys, now),
   };
-  const description = describeWaves(source, localizer);
-  if (isWithinSeaArea(source)) {
-    return {
-      ...summary,
-      sentence: source.isForecast ? translate('waves.forecastSentence', { description }) : description,
-    };
-  }
+  if (isWithinSeaArea(source)) return summary;
   return {
     ...summary,
     headline: translate('waves.atSea', { height: summary.headline }),
     spokenHeadline: translate('waves.atSea', { height: summary.spokenHeadline }),
-    sentence: translate('waves.remoteSentence', { description }),
   };
 }
 

@@ -5,7 +5,7 @@ import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { describeConditions, shortenStationName } from './describeStation';
 import { useStationConditions, useStationName, type NearbyStation } from './roadQueries';
@@ -17,6 +17,7 @@ export function StationRow({ station, onPress }: { station: NearbyStation; onPre
   const localizer = useLocalizer();
   const { translate, formatDistance, formatSpokenDistance } = localizer;
   const now = useNow();
+  const isNarrow = useIsNarrowLayout();
   const isStacked = useIsStackedLayout();
   const { conditions, hasFailed } = useStationConditions(station.id);
   const name = shortenStationName(useStationName(station));
@@ -52,7 +53,7 @@ export function StationRow({ station, onPress }: { station: NearbyStation; onPre
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.iconTile}>
+      <View style={!isNarrow && styles.iconTile}>
         <Icon size={20} color={color} />
       </View>
       <View style={styles.texts}>

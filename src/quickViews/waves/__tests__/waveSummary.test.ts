@@ -66,7 +66,7 @@ test('prefers a local forecast to a distant buoy', () => {
 test('tells an inland place that the waves are at sea', () => {
   expect(summarize([[buoy], buildForecast()], { place: getPointNorthOfOrigin(100) })).toMatchObject({
     headline: '0.8 m at sea',
-    sentence: 'Slight sea from the southwest, period 4 s. This is the nearest sea area.',
+    spokenHeadline: '0.8 metres at sea',
   });
 });
 

@@ -35,8 +35,8 @@ test.each([
 
 describe('describeConditions', () => {
   test.each([
-    [5, ['Wet', 'Road −2°']],
-    [40, ['Wet', 'Road −2°', '13:40']],
+    [5, ['Wet', 'Road\u00A0−2°']],
+    [40, ['Wet', 'Road\u00A0−2°', '13:40']],
     [180, ['Last reading 11:20']],
   ])('describes a measurement of %d minutes ago', (ageMinutes, expected) => {
     expect(describeConditions(buildWetRoad(ageMinutes), TEST_TIME, localizer)).toEqual(expected);
