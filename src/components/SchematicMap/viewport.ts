@@ -15,7 +15,7 @@ export interface Size {
   height: number;
 }
 
-export interface Camera {
+interface Camera {
   /** 1 is the whole map. */
   zoom: number;
   /** The offset of the view's middle from the place, in points at zoom 1. */

@@ -32,7 +32,7 @@ export const radiation = defineStrings({
       elevated: 'Tavallista korkeampi. Katso viralliset tiedot STUKilta.',
     },
     higherNearby: 'Lähistöllä korkeampi: %{name} %{value}',
-    normalRange: 'Normaali vaihtelu',
+    normalRange: 'Normaalisti',
     nearbyRange: 'Lähiasemilla',
     spokenRange: 'alimmillaan %{minimum}, ylimmillään %{maximum}',
     historyTitle: 'Viimeiset kolme päivää',
