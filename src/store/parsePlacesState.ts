@@ -61,18 +61,18 @@ function parseSavedPlaces(value: unknown, validateField: ValidateField): Place[]
 }
 
 /** The places in pager order. */
-export function getPagerPlaces({
-  currentLocation,
-  savedPlaces,
-}: Pick<PlacesState, 'currentLocation' | 'savedPlaces'>): Place[] {
+export function getPagerPlaces({ currentLocation, savedPlaces }: PlacesState): Place[] {
   return currentLocation ? [currentLocation, ...savedPlaces] : savedPlaces;
 }
 
-/** Selects the first place when `selectedPlaceId` names none. */
-export function repairSelection(state: PlacesState): PlacesState {
+/** The fallback of the pager and of the widgets for a place that is gone. */
+export function findPlaceOrFirst(state: PlacesState, placeId: string | null): Place | undefined {
   const places = getPagerPlaces(state);
-  const selectedPlace = places.find(({ id }) => id === state.selectedPlaceId) ?? places[0];
-  return { ...state, selectedPlaceId: selectedPlace?.id ?? null };
+  return places.find(({ id }) => id === placeId) ?? places[0];
+}
+
+export function repairSelection(state: PlacesState): PlacesState {
+  return { ...state, selectedPlaceId: findPlaceOrFirst(state, state.selectedPlaceId)?.id ?? null };
 }
 
 export function parsePlacesState(fields: StoredFields, validateField: ValidateField): PlacesState {

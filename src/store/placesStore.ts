@@ -10,7 +10,7 @@ import { createPersistedStore } from './createPersistedStore';
 import { parsePlacesState, repairSelection, type PlacesState } from './parsePlacesState';
 import { updateSettings, useSettingsStore } from './settingsStore';
 
-export { getPagerPlaces } from './parsePlacesState';
+export { findPlaceOrFirst, getPagerPlaces } from './parsePlacesState';
 
 export const PLACES_STORAGE_KEY = 'kolme.places';
 
@@ -43,6 +43,7 @@ function updatePlace(placeId: string, changes: Partial<Place>): void {
   });
 }
 
+/** An unknown id selects the first place. */
 export function selectPlace(selectedPlaceId: string): void {
   updatePlaces({ selectedPlaceId });
 }

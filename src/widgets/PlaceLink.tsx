@@ -1,15 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { getPagerPlaces, selectPlace, usePlacesStore } from '../store/placesStore';
-import { resolveWidgetPlace } from './widgetPlace';
+import { selectPlace } from '../store/placesStore';
 
 /** The target of a widget's link: selects the place, or the first one, and returns to the pager. */
 export function PlaceLink({ placeId }: { placeId: string }) {
   useFocusEffect(
     useCallback(() => {
-      const place = resolveWidgetPlace(getPagerPlaces(usePlacesStore.getState()), placeId);
-      if (place) selectPlace(place.id);
+      selectPlace(placeId);
       router.dismissTo('/');
     }, [placeId]),
   );

@@ -13,10 +13,9 @@ import type { Services } from '../services/Services';
 import { withTimeout } from '../services/withTimeout';
 import { hasUnreadStore } from '../store/createPersistedStore';
 import { loadStores } from '../store/loadStores';
-import { getPagerPlaces, usePlacesStore } from '../store/placesStore';
+import { findPlaceOrFirst, usePlacesStore } from '../store/placesStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
-import { resolveWidgetPlace } from './widgetPlace';
 
 const REQUEST_TIME_STORAGE_KEY = 'kolme.widgetRequestTime';
 const MIN_REQUEST_INTERVAL_MS = HOUR_MS;
@@ -35,10 +34,7 @@ export function shareQueryClient(queryClient: QueryClient): () => void {
 }
 
 function getWidgetPlace(): Place | undefined {
-  return resolveWidgetPlace(
-    getPagerPlaces(usePlacesStore.getState()),
-    useSettingsStore.getState().widgetPlaceId,
-  );
+  return findPlaceOrFirst(usePlacesStore.getState(), useSettingsStore.getState().widgetPlaceId);
 }
 
 /** True at most once an hour. The time is stored before the requests, so failed ones count too. */

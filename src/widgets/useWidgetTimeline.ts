@@ -6,18 +6,16 @@ import type { Place } from '../domain/place';
 import { HOUR_MS } from '../domain/time';
 import { useDeviceLocalizer } from '../hooks/useLocalizer';
 import { useNow } from '../hooks/useNow';
-import { usePlaces } from '../hooks/usePlaces';
 import { getForecastQueryOptions } from '../services/query/forecastQuery';
 import { useServices } from '../services/ServicesContext';
-import { usePlacesStore } from '../store/placesStore';
+import { findPlaceOrFirst, usePlacesStore } from '../store/placesStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
 import type { WidgetTimeline } from './WidgetEntry';
-import { resolveWidgetPlace } from './widgetPlace';
 
 export function useWidgetPlace(): Place | undefined {
   const widgetPlaceId = useSettingsStore((settings) => settings.widgetPlaceId);
-  return resolveWidgetPlace(usePlaces(), widgetPlaceId);
+  return usePlacesStore((state) => findPlaceOrFirst(state, widgetPlaceId));
 }
 
 /** null until every source has been restored from the cache, has answered or has failed. */
@@ -38,17 +36,8 @@ export function useWidgetTimeline(): WidgetTimeline | null {
   const isLoading = results.some((result) => !result.isFetched);
   const [fmi, metno, openmeteo] = results.map((result) => result.data);
 
-  return useMemo(
-    () =>
-      isLoading
-        ? null
-        : buildWidgetTimeline({
-            place,
-            forecasts: { fmi, metno, openmeteo },
-            enabledSourceIds,
-            localizer,
-            now,
-          }),
-    [isLoading, place, fmi, metno, openmeteo, enabledSourceIds, localizer, now],
-  );
+  return useMemo(() => {
+    const forecasts = { fmi, metno, openmeteo };
+    return isLoading ? null : buildWidgetTimeline({ place, forecasts, enabledSourceIds, localizer, now });
+  }, [isLoading, place, fmi, metno, openmeteo, enabledSourceIds, localizer, now]);
 }

@@ -1,7 +1,7 @@
 import type { Translate } from '../../../src/localization/translator';
 import { dragTouch } from '../../browser/dragTouch';
 import type { AppPage } from '../../browser/openApp';
-import { SAMPLE_PLACES } from '../../samplePlaces';
+import { DELHI, MARIEHAMN, SAMPLE_PLACES, TAMPERE, UTSJOKI } from '../../samplePlaces';
 import type { Screenshot } from '../Screenshot';
 
 const manager = { path: '/places', places: SAMPLE_PLACES.slice(0, 4) };
@@ -45,6 +45,18 @@ export const screenshots: Screenshot[] = [
   },
   { name: 'places-empty', path: '/places' },
   { name: 'places-list', ...manager, prepare: switchLocationOn },
+  {
+    name: 'places-longNames',
+    path: '/places',
+    places: [
+      { ...UTSJOKI, name: 'Mummolan kesämökki Tenojoen rannalla' },
+      { ...TAMPERE, name: 'Äteritsiputeritsipuolilautatsijänkä' },
+      MARIEHAMN,
+      DELHI,
+    ],
+    settings: { units: { temperature: 'fahrenheit', wind: 'mph' } },
+    isFullHeight: true,
+  },
   { name: 'places-offline', ...manager, scenario: 'offline' },
   { name: 'places-locationOff', ...manager, scenario: 'locationOff', prepare: switchLocationOn },
   {
@@ -89,6 +101,7 @@ export const screenshots: Screenshot[] = [
   { name: 'places-search-outOfRange', ...manager, prepare: typeSearch('95.2, 21.37') },
   { name: 'places-search-noMatch', ...manager, prepare: typeSearch('Tampereeee') },
   { name: 'places-search-offline', ...manager, scenario: 'offline', prepare: typeSearch('Oulu') },
+  { name: 'places-search-failed', ...manager, scenario: 'failingProviders', prepare: typeSearch('Oulu') },
   { name: 'places-search-duplicate', ...manager, prepare: addFirstResult('Tampere') },
   { name: 'places-search-limit', path: '/places', places: SAMPLE_PLACES, prepare: addFirstResult('Espoo') },
 ];

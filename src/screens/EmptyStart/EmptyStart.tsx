@@ -10,12 +10,14 @@ import { LocationHint } from '../../components/LocationHint/LocationHint';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { clamp } from '../../domain/numbers';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { useTextScale } from '../../hooks/useScaledWidth';
 import { useServices } from '../../services/ServicesContext';
 import { enableLocation, useLocationStore } from '../../store/locationStore';
 import { colors } from '../../styles/tokens';
 import { styles } from './EmptyStart.styles';
 import { RingsIllustration } from './RingsIllustration';
 
+const BODY_WIDTH = 310;
 const MAX_ILLUSTRATION_SIZE = 300;
 const MIN_ILLUSTRATION_SIZE = 140;
 /** The height of the text, the buttons and a location hint, which must fit below the illustration. */
@@ -26,9 +28,10 @@ export function EmptyStart() {
   const { location } = useServices();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const textScale = useTextScale();
   const isLocating = useLocationStore((state) => state.activeUpdate !== null);
   const illustrationSize = clamp(
-    height - top - RESERVED_HEIGHT,
+    height - top - RESERVED_HEIGHT * textScale,
     MIN_ILLUSTRATION_SIZE,
     MAX_ILLUSTRATION_SIZE,
   );
@@ -41,7 +44,7 @@ export function EmptyStart() {
           <AppText role="heading" variant="title" align="center" style={styles.title}>
             {translate('places.emptyStart.title')}
           </AppText>
-          <AppText color={colors.textSecondary} align="center" style={styles.body}>
+          <AppText color={colors.textSecondary} align="center" style={{ maxWidth: BODY_WIDTH * textScale }}>
             {translate('places.emptyStart.body')}
           </AppText>
         </View>

@@ -38,7 +38,7 @@ export function CoordinatesResult({ coordinates, onAdd, onRefusal }: Coordinates
     const refusal = getAddRefusal(usePlacesStore.getState().savedPlaces, coordinates);
     if (refusal) onRefusal(refusal);
     // This callback does not run after an unmount, so leaving the search cancels the addition.
-    else if (!isPending) mutate(undefined, { onSuccess: (candidate) => onAdd(candidate) });
+    else if (!isPending) mutate(undefined, { onSuccess: onAdd });
   }
 
   return (

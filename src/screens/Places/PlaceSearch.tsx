@@ -19,6 +19,8 @@ import { NameResults } from './NameResults';
 import { styles } from './PlaceSearch.styles';
 import { showPlaceCard } from './showPlaceCard';
 
+const MESSAGE_ICONS = { tooShort: Search, tooLong: SearchX, outOfRange: MapPinOff };
+
 interface PlaceSearchProps {
   searchText: string;
   onEditList: () => void;
@@ -74,21 +76,11 @@ export function PlaceSearch({ searchText, onEditList }: PlaceSearchProps) {
             onRefusal={showRefusal}
           />
         )}
-        {input.kind === 'tooShort' && (
-          <ListMessage icon={Search} message={translate('places.search.tooShort')} />
-        )}
-        {input.kind === 'tooLong' && (
+        {(input.kind === 'tooShort' || input.kind === 'tooLong' || input.kind === 'outOfRange') && (
           <ListMessage
-            icon={SearchX}
-            title={translate('places.search.tooLongTitle')}
-            message={translate('places.nameError.tooLong', { maxLength: MAX_NAME_LENGTH })}
-          />
-        )}
-        {input.kind === 'outOfRange' && (
-          <ListMessage
-            icon={MapPinOff}
-            title={translate('places.search.outOfRangeTitle')}
-            message={translate('places.search.outOfRange')}
+            icon={MESSAGE_ICONS[input.kind]}
+            title={input.kind === 'tooShort' ? undefined : translate(`places.search.${input.kind}Title`)}
+            message={translate(`places.search.${input.kind}`, { maxLength: MAX_NAME_LENGTH })}
           />
         )}
       </ScrollContent>

@@ -36,9 +36,7 @@ export function PlaceSummary({ place, description, showsWeather, actions, onPres
   const forecast = usePlaceForecast(place, 1);
   const [hour] = forecast.hours;
 
-  const subtitle = [description, localTime]
-    .filter(Boolean)
-    .join(isNarrow && showsWeather && !isStacked ? '\n' : ' · ');
+  const subtitle = [description, localTime].filter(Boolean).join(isNarrow ? '\n' : ' · ');
   const spokenParts = [
     place.name,
     description,
@@ -57,7 +55,7 @@ export function PlaceSummary({ place, description, showsWeather, actions, onPres
       style={[styles.summary, isStacked ? styles.stacked : styles.inline]}
     >
       <View style={!isStacked && styles.titles}>
-        <AppText weight="bold" numberOfLines={2}>
+        <AppText weight="bold" numberOfLines={isStacked ? 4 : 2}>
           {place.name}
         </AppText>
         {subtitle !== '' && (

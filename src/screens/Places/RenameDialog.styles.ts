@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fonts, radius, spacing, textVariants } from '../../styles/tokens';
+import { colors, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.inset },
@@ -13,17 +13,11 @@ export const styles = StyleSheet.create({
   },
   dialog: { gap: spacing.md, backgroundColor: colors.surfaceRaised },
   input: {
-    minHeight: 48,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.accentLight,
     borderRadius: radius.inset,
     backgroundColor: colors.inset,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: textVariants.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   invalidInput: { borderColor: colors.level.poor },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
@@ -7,8 +7,9 @@ import { Card } from '../../components/Card/Card';
 import { getNameError, MAX_NAME_LENGTH, normalizeName, type Place } from '../../domain/place';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { renamePlace } from '../../store/placesStore';
-import { colors, textVariants } from '../../styles/tokens';
+import { colors } from '../../styles/tokens';
 import { styles } from './RenameDialog.styles';
+import { TextField } from './TextField';
 
 /** A tap outside does not close the dialog, so typed text is not lost by accident. */
 export function RenameDialog({ place, onClose }: { place: Place; onClose: () => void }) {
@@ -40,21 +41,15 @@ export function RenameDialog({ place, onClose }: { place: Place; onClose: () => 
             <AppText role="heading" variant="title">
               {translate('places.renameTitle')}
             </AppText>
-            <TextInput
-              aria-label={translate('places.name')}
-              placeholder={translate('places.name')}
-              placeholderTextColor={colors.textSecondary}
+            <TextField
+              label={translate('places.name')}
               value={text}
               onChangeText={setText}
               onSubmitEditing={submitName}
               submitBehavior="submit"
               autoFocus
               selectTextOnFocus
-              autoCorrect={false}
               enterKeyHint="done"
-              keyboardAppearance="dark"
-              selectionColor={colors.accentLight}
-              maxFontSizeMultiplier={textVariants.body.maxScale}
               style={[styles.input, showsError && styles.invalidInput]}
             />
             {showsError && (

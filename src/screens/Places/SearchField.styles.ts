@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, fonts, radius, spacing, textVariants } from '../../styles/tokens';
+import { colors, radius, spacing } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
   field: {
@@ -14,14 +14,5 @@ export const styles = StyleSheet.create({
     borderRadius: radius.inset,
     backgroundColor: colors.surfaceRaised,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: textVariants.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minWidth: 0 },
 });

@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton/IconButton';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { colors, textVariants } from '../../styles/tokens';
+import { colors } from '../../styles/tokens';
 import { styles } from './SearchField.styles';
+import { TextField } from './TextField';
 
 interface SearchFieldProps {
   text: string;
@@ -15,24 +16,16 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChangeText, autoFocus }: SearchFieldProps) {
   const { translate } = useLocalizer();
-  const label = translate('places.search.label');
   return (
     <View style={styles.field}>
       <Search size={20} color={colors.textSecondary} />
-      <TextInput
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.textSecondary}
+      <TextField
+        label={translate('places.search.label')}
         value={text}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
-        autoCorrect={false}
-        autoComplete="off"
         autoCapitalize="words"
         enterKeyHint="search"
-        keyboardAppearance="dark"
-        selectionColor={colors.accentLight}
-        maxFontSizeMultiplier={textVariants.body.maxScale}
         style={styles.input}
       />
       {text !== '' && (

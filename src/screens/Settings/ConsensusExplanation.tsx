@@ -9,6 +9,7 @@ import {
   MODERATE_AGREEMENT_MAX_SPREAD_C,
 } from '../../domain/consensus';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { styles } from './ConsensusExplanation.styles';
 
@@ -20,6 +21,7 @@ const AGREEMENT_LEVELS = [
 
 export function ConsensusExplanation() {
   const { translate, formatDegreeDifference, formatPrecipitation, formatWindSpeed } = useLocalizer();
+  const isStacked = useIsStackedLayout();
   return (
     <Card variant="main" style={styles.card}>
       <AppText role="heading" variant="heading">
@@ -30,9 +32,9 @@ export function ConsensusExplanation() {
       </AppText>
       <View style={styles.levels}>
         {AGREEMENT_LEVELS.map(({ agreement, relation, limitC }) => (
-          <View key={agreement} accessible style={styles.level}>
+          <View key={agreement} accessible style={isStacked ? styles.stackedLevel : styles.level}>
             <AgreementBadge agreement={agreement} label={translate(`weather.shortAgreement.${agreement}`)} />
-            <AppText variant="caption" weight="bold" align="right" style={styles.limit}>
+            <AppText variant="caption" weight="bold" style={!isStacked && styles.limit}>
               {translate(`about.consensus.${relation}`, { limit: formatDegreeDifference(limitC, 1) })}
             </AppText>
           </View>

@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 
-const SEGMENT_WIDTH = 62;
-
 export const styles = StyleSheet.create({
   // With large text the control wraps below its label.
   row: {
@@ -14,6 +12,5 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 6,
   },
-  temperatureControl: { minWidth: 2 * SEGMENT_WIDTH },
-  windControl: { minWidth: 3 * SEGMENT_WIDTH, maxWidth: '100%' },
+  control: { maxWidth: '100%' },
 });

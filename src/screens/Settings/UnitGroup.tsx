@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText/AppText';
@@ -8,35 +9,38 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { updateSettings } from '../../store/settingsStore';
 import { styles } from './UnitGroup.styles';
 
+const SEGMENT_WIDTH = 62;
+
+function UnitRow<Unit>(props: ComponentProps<typeof SegmentedControl<Unit>>) {
+  return (
+    <View style={styles.row}>
+      <AppText weight="medium">{props.label}</AppText>
+      <View style={[styles.control, { minWidth: props.options.length * SEGMENT_WIDTH }]}>
+        <SegmentedControl {...props} />
+      </View>
+    </View>
+  );
+}
+
 export function UnitGroup() {
   const { translate, units } = useLocalizer();
   return (
     <RowGroup title={translate('settings.units')}>
-      <View style={styles.row}>
-        <AppText weight="medium">{translate('settings.temperature')}</AppText>
-        <View style={styles.temperatureControl}>
-          <SegmentedControl
-            label={translate('settings.temperature')}
-            options={TEMPERATURE_UNITS.map((value) => ({
-              value,
-              label: translate(`units.temperature.${value}`),
-            }))}
-            selectedValue={units.temperature}
-            onSelect={(temperature) => updateSettings({ units: { ...units, temperature } })}
-          />
-        </View>
-      </View>
-      <View style={styles.row}>
-        <AppText weight="medium">{translate('settings.wind')}</AppText>
-        <View style={styles.windControl}>
-          <SegmentedControl
-            label={translate('settings.wind')}
-            options={WIND_UNITS.map((value) => ({ value, label: translate(`units.wind.${value}`) }))}
-            selectedValue={units.wind}
-            onSelect={(wind) => updateSettings({ units: { ...units, wind } })}
-          />
-        </View>
-      </View>
+      <UnitRow
+        label={translate('settings.temperature')}
+        options={TEMPERATURE_UNITS.map((value) => ({
+          value,
+          label: translate(`units.temperature.${value}`),
+        }))}
+        selectedValue={units.temperature}
+        onSelect={(temperature) => updateSettings({ units: { ...units, temperature } })}
+      />
+      <UnitRow
+        label={translate('settings.wind')}
+        options={WIND_UNITS.map((value) => ({ value, label: translate(`units.wind.${value}`) }))}
+        selectedValue={units.wind}
+        onSelect={(wind) => updateSettings({ units: { ...units, wind } })}
+      />
     </RowGroup>
   );
 }

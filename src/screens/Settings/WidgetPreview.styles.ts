@@ -6,16 +6,17 @@ export const WIDGET_HEIGHT = 166;
 
 export const styles = StyleSheet.create({
   preview: { gap: spacing.md },
-  topRow: { flexDirection: 'row', gap: spacing.md },
+  topRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   widget: { minHeight: WIDGET_HEIGHT, justifyContent: 'space-between', paddingVertical: spacing.md },
-  smallWidget: { width: WIDGET_HEIGHT },
+  smallWidget: { maxWidth: '100%' },
+  wrapping: { flexWrap: 'wrap' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   shrinking: { flexShrink: 1 },
   badge: { flexDirection: 'row', marginBottom: spacing.xs },
   hours: { flexDirection: 'row', marginTop: spacing.sm },
   hour: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   message: { flex: 1, justifyContent: 'center', gap: spacing.xs },
-  lockScreen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  lockScreen: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   lockScreenDisc: {
     width: 76,
     height: 76,

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card/Card';
 import { Skeleton } from '../../components/Skeleton/Skeleton';
 import { WeatherSymbolImage } from '../../components/WeatherSymbolImage/WeatherSymbolImage';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { useIsStackedLayout, useTextScale } from '../../hooks/useScaledWidth';
 import { colors, radius } from '../../styles/tokens';
 import type { ForecastEntry, WidgetEntry, WidgetHour } from '../../widgets/WidgetEntry';
 import { styles, WIDGET_HEIGHT } from './WidgetPreview.styles';
@@ -56,9 +57,10 @@ function SmallContent(props: ContentProps) {
 
 function MediumContent(props: ContentProps) {
   const { title, currentHour, nextHours, agreementLabel } = props.entry;
+  const isStacked = useIsStackedLayout();
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, isStacked && styles.wrapping]}>
         <View style={styles.shrinking}>
           <AppText variant="label" weight="bold">
             {title} {currentHour.temperature}
@@ -118,6 +120,7 @@ interface WidgetPreviewProps {
 /** The entry that the widgets show now, drawn with the app's components. */
 export function WidgetPreview({ entry, platform }: WidgetPreviewProps) {
   const { translate } = useLocalizer();
+  const textScale = useTextScale();
   if (!entry) {
     return (
       <View accessible aria-busy aria-label={translate('common.loading')} style={styles.preview}>
@@ -148,7 +151,7 @@ export function WidgetPreview({ entry, platform }: WidgetPreviewProps) {
           variant="main"
           accessible
           aria-label={entry.kind === 'forecast' ? entry.spokenLabel : undefined}
-          style={[styles.widget, styles.smallWidget]}
+          style={[styles.widget, styles.smallWidget, { width: WIDGET_HEIGHT * textScale }]}
         >
           {renderContent(SmallContent)}
         </Card>

@@ -3,35 +3,20 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { CACHE_KEY_PREFIX, CACHE_MAX_AGE_MS, queryPersister } from './queryPersister';
 
-/** Maps each query hash to the time when its entry was first seen or last checked for expiry. */
-const CHECK_TIMES_STORAGE_KEY = 'kolme.expiryCheckTimes';
-
+const EXPIRY_CHECK_STORAGE_KEY = 'kolme.expiryCheckTime';
 /** The persister stores a query under this prefix plus its hash, which is its key as JSON. */
 const ENTRY_KEY_PREFIX = `${CACHE_KEY_PREFIX}-`;
 const PLACE_HASH_PATTERN = /^\["place","([^"]+)"/;
 
-async function readCheckTimes(): Promise<Record<string, unknown>> {
-  try {
-    return { ...JSON.parse((await AsyncStorage.getItem(CHECK_TIMES_STORAGE_KEY)) ?? '{}') };
-  } catch {
-    return {};
-  }
-}
-
-/** Reads an entry at most once per CACHE_MAX_AGE_MS. */
+/** Reads the entries at most once per CACHE_MAX_AGE_MS. The first call only starts that interval. */
 async function removeExpiredEntries(queryHashes: readonly string[]): Promise<void> {
-  const now = Date.now();
-  const previousCheckTimes = await readCheckTimes();
-  const checkTimes: Record<string, number> = {};
-  for (const queryHash of queryHashes) {
-    const storedTime = previousCheckTimes[queryHash];
-    const checkTime = typeof storedTime === 'number' ? storedTime : now;
-    const isDue = now - checkTime > CACHE_MAX_AGE_MS;
+  const checkTime = await AsyncStorage.getItem(EXPIRY_CHECK_STORAGE_KEY);
+  if (checkTime !== null) {
+    if (Math.abs(Date.now() - Number(checkTime)) < CACHE_MAX_AGE_MS) return;
     // The persister removes an entry that it finds expired or corrupt.
-    if (isDue) await queryPersister.retrieveQuery(queryHash);
-    checkTimes[queryHash] = isDue ? now : checkTime;
+    for (const queryHash of queryHashes) await queryPersister.retrieveQuery(queryHash);
   }
-  await AsyncStorage.setItem(CHECK_TIMES_STORAGE_KEY, JSON.stringify(checkTimes));
+  await AsyncStorage.setItem(EXPIRY_CHECK_STORAGE_KEY, String(Date.now()));
 }
 
 /** Removes expired entries, and those of any position that is not in `positions` (from serializeCoordinates). */
