@@ -158,6 +158,12 @@ describe('saved places', () => {
     );
   });
 
+  test('the list says when the phone is offline', async () => {
+    await renderApp({ ...manager, scenario: 'offline' });
+
+    expect(screen.getByText(/The weather updates when you’re back online/)).toBeOnTheScreen();
+  });
+
   test('a row opens its card', async () => {
     await renderApp(manager);
 

@@ -44,7 +44,15 @@ export const screenshots: Screenshot[] = [
     },
   },
   { name: 'places-empty', path: '/places' },
-  { name: 'places-list', ...manager, prepare: switchLocationOn },
+  {
+    name: 'places-list',
+    ...manager,
+    prepare: async (app) => {
+      await switchLocationOn(app);
+      // The new card renders below the manager, which delays the rows' layout after a resize.
+      await app.page.waitForTimeout(3000);
+    },
+  },
   {
     name: 'places-longNames',
     path: '/places',

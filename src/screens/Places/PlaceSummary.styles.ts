@@ -8,5 +8,6 @@ export const styles = StyleSheet.create({
   stacked: { justifyContent: 'center' },
   titles: { flex: 1 },
   weather: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  temperature: { minWidth: 44, fontSize: 24, lineHeight: 30 },
+  // Fits "−20°", so that the symbols of all rows align in winter.
+  temperature: { minWidth: 54, fontSize: 24, lineHeight: 30 },
 });
