@@ -6,6 +6,7 @@ import { TimeChart } from '../TimeChart/TimeChart';
 import { useChartCursor } from './useChartCursor';
 
 const PLOT_HEIGHT = 180;
+const MAX_TITLE_SCALE = 1.4;
 
 export interface Readout {
   title: string;
@@ -39,7 +40,13 @@ export function ReadoutChart<Point extends { time: number }>({
   return (
     <>
       {/* One line, so that scrubbing cannot move the chart. */}
-      <AppText variant="label" color={colors.link} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="label"
+        color={colors.link}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {title}
       </AppText>
       <StatRow stats={stats} />

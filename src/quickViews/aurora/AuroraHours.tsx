@@ -15,6 +15,7 @@ import type { AuroraData } from './useAurora';
 const HOUR_COUNT = 48;
 const KP_CHART_HEIGHT = 140;
 const CLOUD_CHART_HEIGHT = 70;
+const MAX_TITLE_SCALE = 1.4;
 
 /** Kp and cloud cover under one cursor, which starts at tonight's best hour. */
 export function AuroraHours({ data: { hours: allHours, thresholds, tonight, now } }: { data: AuroraData }) {
@@ -44,9 +45,13 @@ export function AuroraHours({ data: { hours: allHours, thresholds, tonight, now 
 
   return (
     <DetailSection note={translate('aurora.chartNote', { ...thresholds })}>
-      <AppText weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText weight="bold" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {`${timeLabel} · `}
-        <AppText weight="bold" color={getChanceTextColor(hour.chance)}>
+        <AppText
+          weight="bold"
+          color={getChanceTextColor(hour.chance)}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {chanceLabel}
         </AppText>
       </AppText>
