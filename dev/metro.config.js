@@ -6,6 +6,8 @@ Promise.withResolvers ??= () => {
 };
 
 const config = require('expo/metro-config').getDefaultConfig(__dirname);
+// The same module transform as in a release.
+config.transformer.getTransformOptions = require('../metro.config').transformer.getTransformOptions;
 
 // The app's source and node_modules are in the parent directory.
 config.watchFolders = [require('node:path').dirname(__dirname)];

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, ActionSheetIOS, Platform } from 'react-native';
 
 import { MALAGA, TAMPERE } from '../../dev/samplePlaces';
 import { HOUR_MS } from '../../src/domain/time';
@@ -15,6 +16,17 @@ async function pressAndWait(label: string | RegExp) {
 }
 
 describe('picker', () => {
+  test('a screen reader gets the system sheet only on iOS', async () => {
+    const showSystemSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
+    await renderApp({ places: [TAMPERE] });
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+
+    await pressAndWait('Wind. Change quick view');
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+
+    expect(showSystemSheet).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   test('the chosen quick view survives a restart', async () => {
     await renderApp({ places: [TAMPERE] });
     await pressAndWait('Wind. Change quick view');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { clamp } from '../../domain/numbers';
-import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { styles } from './LevelGauge.styles';
 
@@ -34,7 +34,6 @@ interface LevelGaugeProps {
 export function LevelGauge({ fraction, color, icon: Icon }: LevelGaugeProps) {
   const size = useIsNarrowLayout() ? NARROW_GAUGE_SIZE : GAUGE_SIZE;
   // Large text needs the whole width of the hero.
-  if (useIsStackedLayout()) return null;
   return (
     <View style={styles.gauge}>
       <Svg

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { Touchable } from '../Touchable/Touchable';
@@ -34,6 +35,17 @@ export function Row({
   onPress,
   isSelected,
 }: RowProps) {
+  const isStacked = useIsStackedLayout();
+  const valueText = value !== undefined && (
+    <AppText
+      weight="bold"
+      color={valueColor}
+      align={isStacked ? undefined : 'right'}
+      style={!isStacked && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
@@ -44,12 +56,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
+        {isStacked && valueText}
       </View>
-      {value !== undefined && (
-        <AppText weight="bold" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isStacked && valueText}
       {trailing ?? (onPress && <ChevronRight size={18} color={colors.textSecondary} />)}
     </>
   );

@@ -9,6 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { clamp } from '../../domain/numbers';
+import { useLocalizer } from '../../hooks/useLocalizer';
 import { playSelectionHaptic } from '../Touchable/playSelectionHaptic';
 import { layoutCursorMarkers, type ChartScales } from './chartGeometry';
 import { styles } from './ChartScrubber.styles';
@@ -32,10 +33,9 @@ interface ChartScrubberProps {
   spokenLabel: string;
 }
 
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 export function ChartScrubber({ cursor, scales, plotTop = 0, spokenLabel }: ChartScrubberProps) {
   const { getX } = scales;
+  const { translate } = useLocalizer();
   const { times, selectedIndex, onSelect, markers, spokenValue } = cursor;
 
   function selectIndex(index: number) {
@@ -67,7 +67,10 @@ export function ChartScrubber({ cursor, scales, plotTop = 0, spokenLabel }: Char
         role="slider"
         aria-label={spokenLabel}
         aria-valuetext={spokenValue}
-        accessibilityActions={STEP_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: translate('common.later') },
+          { name: 'decrement', label: translate('common.earlier') },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }

@@ -50,7 +50,12 @@ export function buildHourTicks(
   for (let time = startsNow ? start + HOUR_MS : start; time < end; time += HOUR_MS) {
     const { hour } = getLocalTime(time, localizer.timeZone);
     if (hour === weekdayHour)
-      ticks.push({ time, label: capitalize(localizer.formatWeekday(time)), isEmphasized: true });
+      ticks.push({
+        time,
+        label: capitalize(localizer.formatWeekday(time)),
+        isEmphasized: true,
+        startsPeriod: hour === 0,
+      });
     else if (hourStep < 24 && hour % hourStep === 0)
       ticks.push({ time, label: localizer.formatHourLabel(time) });
   }

@@ -104,7 +104,9 @@ export function layoutTimeTicks(ticks: readonly TimeTick[], { getX }: ChartScale
   ];
   for (const tick of ticksByPriority) {
     const labelWidth = estimateLabelWidth(tick.label);
-    const left = clamp(getX(tick.time) - labelWidth / 2, 0, width - labelWidth);
+    const previousBox = tick.startsPeriod ? boxes.at(-1) : undefined;
+    const minLeft = previousBox ? previousBox.left + previousBox.width + MIN_LABEL_GAP : 0;
+    const left = clamp(getX(tick.time) - labelWidth / 2, minLeft, width - labelWidth);
     const isOverlapping = boxes.some(
       (box) => left < box.left + box.width + MIN_LABEL_GAP && box.left < left + labelWidth + MIN_LABEL_GAP,
     );

@@ -57,6 +57,8 @@ export interface TimeTick {
   time: number;
   label: string;
   isEmphasized?: boolean;
+  /** The label names what follows `time`, so it moves right instead of being dropped. */
+  startsPeriod?: boolean;
 }
 
 /** Everything that a TimeChart draws. Memoize it: a new object recomputes every path. */

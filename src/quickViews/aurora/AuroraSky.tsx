@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { MAX_CLEAR_CLOUD_PCT, type AuroraHour, type Chance } from './auroraOutlook';
 
@@ -26,7 +26,6 @@ const CLOUD_PATH = 'M20 56 a8 8 0 0 1 2 -16 a13 13 0 0 1 25 -4 a10 10 0 0 1 15 6
 /** A round view of the sky in tonight's best hour. Without a `bestHour` the night is bright. */
 export function AuroraSky({ bestHour }: { bestHour: AuroraHour | undefined }) {
   const size = useIsNarrowLayout() ? NARROW_SIZE : SIZE;
-  if (useIsStackedLayout()) return null;
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
       <Defs>

@@ -1,5 +1,5 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
-import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
 import { DetailHero } from '../frame/DetailHero';
 import type { CurveContext } from './Curve';
 import { formatOptionalValue, formatSampleTime } from './curveTexts';
@@ -13,7 +13,6 @@ interface CurveHeroProps extends Pick<CurveViewOptions, 'curve' | 'Picture'> {
 /** The consensus at the cursor. Its height is the same for every sample. */
 export function CurveHero({ curve, Picture, sample, context }: CurveHeroProps) {
   const pictureSize = useIsNarrowLayout() ? 68 : 96;
-  const isStacked = useIsStackedLayout();
   const { consensus } = sample;
   const { text, spokenText } = formatOptionalValue(curve, consensus, context);
   const [value = text, unit] = text.split(' ');
@@ -31,8 +30,9 @@ export function CurveHero({ curve, Picture, sample, context }: CurveHeroProps) {
           : curve.describeSample(consensus, sample, context)
       }
       picture={
-        consensus !== null &&
-        !isStacked && <Picture value={consensus} sample={sample} context={context} size={pictureSize} />
+        consensus !== null && (
+          <Picture value={consensus} sample={sample} context={context} size={pictureSize} />
+        )
       }
     />
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
-import { useIsNarrowLayout } from '../../hooks/useScaledWidth';
+import { useIsNarrowLayout, useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { colors } from '../../styles/tokens';
 import { styles } from './DetailHero.styles';
 
@@ -24,7 +24,7 @@ interface DetailHeroProps {
   spokenValue?: string;
   /** With an array, each item and the caption take exactly one line, so that scrubbing cannot change the height. */
   description: string | readonly string[];
-  /** A picture at the right, at most 96 pt wide. */
+  /** A picture at the right, at most 96 pt wide. Large text takes its space. */
   picture?: ReactNode;
 }
 
@@ -39,6 +39,7 @@ export function DetailHero({
   picture,
 }: DetailHeroProps) {
   const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsStackedLayout();
   const lines = [description].flat();
   const lineProps = typeof description === 'string' ? undefined : SINGLE_LINE_PROPS;
   return (
@@ -71,7 +72,7 @@ export function DetailHero({
           </AppText>
         ))}
       </View>
-      {picture}
+      {!isStacked && picture}
     </Card>
   );
 }

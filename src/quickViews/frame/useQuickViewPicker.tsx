@@ -1,7 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import { useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, ActionSheetIOS, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '../../components/Touchable/playSelectionHaptic';
@@ -49,17 +49,34 @@ export function useQuickViewPicker(
     );
   }
 
-  return () => {
+  async function openPicker() {
     const views = getEnabledViews(disabledIds);
+    const choices = {
+      title: translate('quickView.pickerTitle', { place: place.name }),
+      options: [...views.map(getOptionLabel), translate('common.cancel')],
+      cancelButtonIndex: views.length,
+      disabledButtonIndices: views.flatMap((view, viewIndex) =>
+        isInRegion(place, view.region) ? [] : [viewIndex],
+      ),
+    };
+
+    function selectOption(optionIndex = views.length) {
+      const view = views[optionIndex];
+      if (!view) return;
+      playSelectionHaptic();
+      setPlaceQuickView(place.id, view.id);
+      onPick?.(view.id);
+    }
+
+    // VoiceOver sees the themed sheet as one element without options, so it gets the system's sheet.
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      ActionSheetIOS.showActionSheetWithOptions(choices, selectOption);
+      return;
+    }
     showActionSheetWithOptions(
       {
-        title: translate('quickView.pickerTitle', { place: place.name }),
-        options: [...views.map(getOptionLabel), translate('common.cancel')],
+        ...choices,
         icons: [...views.map(renderIcon), <X key="cancel" size={22} color={colors.link} />],
-        cancelButtonIndex: views.length,
-        disabledButtonIndices: views.flatMap((view, viewIndex) =>
-          isInRegion(place, view.region) ? [] : [viewIndex],
-        ),
         // Android's back button closes the sheet only when it is a Modal.
         useModal: true,
         showSeparators: true,
@@ -68,13 +85,9 @@ export function useQuickViewPicker(
         textStyle: { ...styles.option, fontSize: 15 * textScale, lineHeight: 18 * textScale },
         separatorStyle: styles.separator,
       },
-      (optionIndex = views.length) => {
-        const view = views[optionIndex];
-        if (!view) return;
-        playSelectionHaptic();
-        setPlaceQuickView(place.id, view.id);
-        onPick?.(view.id);
-      },
+      selectOption,
     );
-  };
+  }
+
+  return () => void openPicker();
 }

@@ -48,7 +48,9 @@ export function RadarTimeline({ playback }: { playback: RadarPlayback }) {
             {formatFrameAge(shownTime, now, localizer)}
           </AppText>
         </View>
-        {isLoading && <ActivityIndicator aria-label={translate('common.loading')} color={colors.text} />}
+        {isLoading && (
+          <ActivityIndicator accessibilityLabel={translate('common.loading')} color={colors.text} />
+        )}
       </View>
       <View onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)} style={styles.track}>
         {times.map((time) => (

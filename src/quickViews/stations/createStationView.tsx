@@ -7,7 +7,6 @@ import type { ProviderId } from '../../domain/providers';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import type { RemoteData } from '../../hooks/useRemoteData';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { DetailHero } from '../frame/DetailHero';
 import { QuickViewCard, type CardContent } from '../frame/QuickViewCard';
 import { QuickViewDetail } from '../frame/QuickViewDetail';
@@ -67,7 +66,6 @@ export function createStationView<Data, Summary extends StationSummary>({
     const remoteData = useSummary(place);
     const localizer = useLocalizer();
     const now = useNow();
-    const isStacked = useIsStackedLayout();
 
     function renderContent(summary: Summary | EmptySummary) {
       if ('emptyMessage' in summary) {
@@ -89,7 +87,7 @@ export function createStationView<Data, Summary extends StationSummary>({
             unit={unit}
             spokenValue={spokenHeadline}
             description={sentence}
-            picture={!isStacked && <HeroPicture summary={summary} />}
+            picture={<HeroPicture summary={summary} />}
           />
           {remoteData.status === 'ready' && <Sections summary={summary} onRetry={remoteData.retry} />}
         </>

@@ -14,7 +14,6 @@ import { WARNING_LEVELS, type WarningReport, type WeatherWarning } from '../../d
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useNow } from '../../hooks/useNow';
 import { useRemoteData } from '../../hooks/useRemoteData';
-import { useIsStackedLayout } from '../../hooks/useScaledWidth';
 import { getPlaceQueryKey } from '../../services/query/queryKeys';
 import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../styles/tokens';
@@ -72,7 +71,6 @@ function WarningsDetail({ place }: QuickViewProps) {
   const { translate } = localizer;
   const now = useNow();
   const remoteData = useWarnings(place, now);
-  const isStacked = useIsStackedLayout();
 
   function renderContent(report: WarningReport) {
     const { headline, sentence, leadingWarning, inForce, upcoming } = summarizeWarnings(
@@ -87,7 +85,7 @@ function WarningsDetail({ place }: QuickViewProps) {
           caption={translate('calendar.now')}
           value={headline}
           description={sentence}
-          picture={!isStacked && <Icon size={56} color={color} strokeWidth={1.5} />}
+          picture={<Icon size={56} color={color} strokeWidth={1.5} />}
         />
         {remoteData.status === 'ready' && !report.isComplete && (
           <RetryBanner message={translate('warnings.incomplete')} onRetry={remoteData.retry} />

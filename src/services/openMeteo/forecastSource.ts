@@ -1,14 +1,14 @@
 import { mixed, object, type InferType } from 'yup';
 
-import { roundCoordinates } from '../../domain/coordinates';
 import type { HourPoint } from '../../domain/forecast';
 import { isPresent } from '../../domain/numbers';
 import { HOUR_MS } from '../../domain/time';
 import { createHourPoint, createSourceForecast } from '../forecastPoints';
 import type { HttpClient } from '../http/HttpClient';
 import { ProviderError } from '../http/ProviderError';
-import { numberColumnSchema, parseJsonResponse } from '../http/validation';
+import { numberColumnSchema } from '../http/validation';
 import type { ForecastSource } from '../interfaces/ForecastSource';
+import { fetchPointData } from './fetchPointData';
 import { WMO_SYMBOLS } from './forecastSymbols';
 
 const FORECAST_URL = 'https://api.open-meteo.com/v1/forecast';
@@ -98,12 +98,9 @@ function mapResponse(response: ForecastResponse): (HourPoint | null)[] {
 export function createOpenMeteoForecastSource(http: HttpClient): ForecastSource {
   return {
     async fetchForecast({ coordinates, hasPriority }) {
-      const { lat, lon } = roundCoordinates(coordinates);
-      const { body } = await http.get({
+      const request = {
         url: FORECAST_URL,
         params: {
-          latitude: lat,
-          longitude: lon,
           hourly: VARIABLES.join(),
           models: MODELS.join(),
           wind_speed_unit: 'ms',
@@ -114,8 +111,9 @@ export function createOpenMeteoForecastSource(http: HttpClient): ForecastSource 
           forecast_days: 11,
         },
         hasPriority,
-      });
-      return createSourceForecast(mapResponse(parseJsonResponse(forecastSchema, body)), Date.now());
+      };
+      const response = await fetchPointData(http, request, coordinates, forecastSchema);
+      return createSourceForecast(mapResponse(response), Date.now());
     },
   };
 }

@@ -81,6 +81,8 @@ export function createGeocoder(http: HttpClient): Geocoder {
       const { body } = await http.get({
         url: SEARCH_URL,
         params: { name: query.trim(), count: RESULT_COUNT, language, format: 'json' },
+        // Keeps the search text out of the phone's HTTP cache.
+        headers: { 'Cache-Control': 'no-store' },
         signal,
       });
       return mapResults(parseJsonResponse(searchSchema, body).results ?? []);

@@ -119,6 +119,15 @@ describe('layoutTimeTicks', () => {
     expect(layoutTimeTicks(ticks, { ...scales, getX: (time) => time }, 300)).toHaveLength(2);
   });
 
+  test('moves the label of a day to the right of "Now" instead of dropping it', () => {
+    const ticks = [
+      { time: 0, label: 'Now', isEmphasized: true },
+      { time: 1, label: 'Thu', isEmphasized: true, startsPeriod: true },
+    ];
+    const [now, day] = layoutTimeTicks(ticks, scales, WIDTH);
+    expect(day.left).toBeGreaterThan(now.left + now.width);
+  });
+
   test('drops the plain label when two overlap', () => {
     const ticks = [
       { time: 9, label: '18' },
