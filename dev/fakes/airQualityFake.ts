@@ -1,7 +1,7 @@
 import { getPosition } from 'suncalc';
 
 import { POLLUTANTS, type AirQualityForecast, type Pollutant } from '../../src/domain/airQuality';
-import { convertToRadians, getDistanceKm, type Coordinates } from '../../src/domain/coordinates';
+import { convertToRadians, computeDistanceKm, type Coordinates } from '../../src/domain/coordinates';
 import { roundTo } from '../../src/domain/numbers';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import type { AirQualityClient } from '../../src/services/interfaces/AirQualityClient';
@@ -25,7 +25,7 @@ const POLLUTANT_MODELS: Record<Pollutant, { mean: number; dailyPeakHour: number;
 function sampleConcentration(coordinates: Coordinates, pollutant: Pollutant, time: number): number {
   const { mean, dailyPeakHour } = POLLUTANT_MODELS[pollutant];
   const emissionFactor =
-    getDistanceKm(coordinates, DELHI) < 500 ? 6 : 1 + Math.max(0, 58 - Math.abs(coordinates.lat)) / 30;
+    computeDistanceKm(coordinates, DELHI) < 500 ? 6 : 1 + Math.max(0, 58 - Math.abs(coordinates.lat)) / 30;
   const solarHour = time / HOUR_MS + coordinates.lon / 15;
   const dailyFactor = 1 + 0.25 * Math.cos(((solarHour - dailyPeakHour) / 24) * 2 * Math.PI);
   const episodeFactor = Math.exp(0.6 * sampleNoise(time, 19, getPositionSeed(coordinates) + 11));

@@ -1,4 +1,4 @@
-import { getDistanceKm, type Coordinates } from '../../src/domain/coordinates';
+import { computeDistanceKm, type Coordinates } from '../../src/domain/coordinates';
 import { FINLAND_TIME_ZONE } from '../../src/domain/stations';
 import { getLocalDayNumber, getTimeOnLocalDay, HOUR_MS } from '../../src/domain/time';
 import type { WarningLevel, WeatherWarning } from '../../src/domain/warnings';
@@ -74,7 +74,9 @@ function buildWarning(
 
 function buildWarnings(coordinates: Coordinates, scenario: Scenario): WeatherWarning[] {
   if (scenario === 'inSeason') {
-    const isCoastal = SEA_STATIONS.some((site) => getDistanceKm(site, coordinates) <= MAX_COAST_DISTANCE_KM);
+    const isCoastal = SEA_STATIONS.some(
+      (site) => computeDistanceKm(site, coordinates) <= MAX_COAST_DISTANCE_KM,
+    );
     return [
       buildWarning('wind', 'orange', 0, 33),
       buildWarning('rain', 'yellow', 0, 27),

@@ -28,7 +28,7 @@ export function serializeCoordinates(coordinates: Coordinates): string {
 }
 
 /** Great-circle distance by the haversine formula. */
-export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(convertToRadians(from.lat)) *
@@ -45,6 +45,6 @@ export function sortByDistance<Item extends Coordinates>(
   origin: Coordinates,
 ): WithDistance<Item>[] {
   return items
-    .map((item) => ({ ...item, distanceKm: getDistanceKm(origin, item) }))
+    .map((item) => ({ ...item, distanceKm: computeDistanceKm(origin, item) }))
     .sort((left, right) => left.distanceKm - right.distanceKm);
 }

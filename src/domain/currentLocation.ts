@@ -1,4 +1,4 @@
-import { getDistanceKm, roundCoordinates, type Coordinates } from './coordinates';
+import { computeDistanceKm, roundCoordinates, type Coordinates } from './coordinates';
 import { createPlace, CURRENT_LOCATION_ID, UNKNOWN_ADDRESS, type Address, type Place } from './place';
 import { MINUTE_MS } from './time';
 
@@ -22,13 +22,13 @@ export function isPositionDue(locatedAt: number | null, now: number): boolean {
 /** The rounded `measured` position, or the previous one after a short move, so that its cache stays valid. */
 export function selectPosition(previous: Coordinates | null, measured: Coordinates): Coordinates {
   const position = roundCoordinates(measured, POSITION_DECIMAL_COUNT);
-  return previous && getDistanceKm(previous, position) < MIN_MOVE_KM
+  return previous && computeDistanceKm(previous, position) < MIN_MOVE_KM
     ? { lat: previous.lat, lon: previous.lon }
     : position;
 }
 
 export function needsAddressLookup(previous: Place | null, position: Coordinates): boolean {
-  return !previous || previous.countryCode === '' || getDistanceKm(previous, position) > 0;
+  return !previous || previous.countryCode === '' || computeDistanceKm(previous, position) > 0;
 }
 
 export interface LocationFix {
@@ -44,7 +44,7 @@ export function buildCurrentLocation(
   { position, address, timeZone }: LocationFix,
   now: number,
 ): Place {
-  const isNearby = previous !== null && getDistanceKm(previous, position) < ADDRESS_REUSE_KM;
+  const isNearby = previous !== null && computeDistanceKm(previous, position) < ADDRESS_REUSE_KM;
   const { name, countryCode, countryName, adminArea } =
     address ?? (isNearby && previous.countryCode !== '' ? previous : UNKNOWN_ADDRESS);
   const place = createPlace(

@@ -1,4 +1,4 @@
-import { getDistanceKm, roundCoordinates, serializeCoordinates, type Coordinates } from './coordinates';
+import { computeDistanceKm, roundCoordinates, serializeCoordinates, type Coordinates } from './coordinates';
 import { DEFAULT_QUICK_VIEW_ID, type QuickViewId } from './quickViewIds';
 
 export const MAX_PLACE_COUNT = 20;
@@ -37,7 +37,7 @@ export interface Place extends PlaceCandidate {
 export type AddRefusal = { reason: 'duplicate'; savedPlace: Place } | { reason: 'limit' };
 
 export function findDuplicate(savedPlaces: readonly Place[], position: Coordinates): Place | undefined {
-  return savedPlaces.find((place) => getDistanceKm(place, position) < DUPLICATE_DISTANCE_KM);
+  return savedPlaces.find((place) => computeDistanceKm(place, position) < DUPLICATE_DISTANCE_KM);
 }
 
 /** null when a place at `position` can be added to `savedPlaces`. */

@@ -20,6 +20,6 @@ export function convertTemperatureDifference(differenceC: number, unit: Temperat
   return unit === 'celsius' ? differenceC : differenceC * 1.8;
 }
 
-export function convertWindSpeed(windMs: number, unit: WindUnit): number {
+export function convertWindToUnit(windMs: number, unit: WindUnit): number {
   return windMs * WIND_FACTORS[unit];
 }

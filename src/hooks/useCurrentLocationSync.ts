@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { LOCATION_REFRESH_MS } from '../domain/currentLocation';
 import { useServices } from '../services/ServicesContext';
-import { refreshLocation } from '../store/locationStore';
+import { refreshLocation } from '../store/positioningStore';
 import { usePlacesStore } from '../store/placesStore';
 import { useIsOnline } from './useIsOnline';
 

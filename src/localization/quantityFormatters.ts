@@ -1,7 +1,7 @@
 import {
   convertTemperature,
   convertTemperatureDifference,
-  convertWindSpeed,
+  convertWindToUnit,
   type Units,
 } from '../domain/units';
 import type { Translate } from './translator';
@@ -50,11 +50,11 @@ export function createQuantityFormatters(translate: Translate, units: Units) {
         getSpokenValues(convertTemperature(tempC, units.temperature), decimalCount),
       ),
     formatWindSpeed: (windMs: number, decimalCount = 0) =>
-      `${formatNumber(convertWindSpeed(windMs, units.wind), decimalCount)} ${windUnitLabel}`,
+      `${formatNumber(convertWindToUnit(windMs, units.wind), decimalCount)} ${windUnitLabel}`,
     formatSpokenWindSpeed: (windMs: number, decimalCount = 0) =>
       translate(
         `units.spoken.${units.wind}`,
-        getSpokenValues(convertWindSpeed(windMs, units.wind), decimalCount),
+        getSpokenValues(convertWindToUnit(windMs, units.wind), decimalCount),
       ),
     formatPrecipitation: (precipMm: number) => `${formatNumber(precipMm, precipMm < 9.95 ? 1 : 0)} mm`,
     formatSpokenPrecipitation: (precipMm: number) =>

@@ -1,4 +1,4 @@
-import { resetLocationStore } from './locationStore';
+import { resetLocationStore } from './positioningStore';
 import { loadPlaces, retryPlaces } from './placesStore';
 import { loadSettings, retrySettings } from './settingsStore';
 

@@ -6,7 +6,7 @@ import { DAY_MS, floorToHour, HOUR_MS } from '../domain/time';
 import { formatAgreement } from '../localization/formatAgreement';
 import type { Localizer } from '../localization/localizer';
 import { capitalize } from '../localization/timeFormatters';
-import type { WidgetEntry, WidgetHour, WidgetTimeline } from './WidgetEntry';
+import type { TimelineEntry, WidgetHour, WidgetTimeline } from './TimelineEntry';
 
 const TIMELINE_HOUR_COUNT = 48;
 const NEXT_HOUR_COUNT = 6;
@@ -65,7 +65,7 @@ function buildEntry(
   { place, localizer, now }: PlaceInput,
   { isUncovered, updatedAt, hours }: ReturnType<typeof buildFormattedForecast>,
   hourIndex: number,
-): WidgetEntry {
+): TimelineEntry {
   const { translate } = localizer;
   const time = floorToHour(now) + hourIndex * HOUR_MS;
   const base = { time, path: `/place/${place.id}`, title: place.name };
@@ -121,7 +121,7 @@ export function buildWidgetTimeline({ place, ...rest }: TimelineInput): WidgetTi
   });
   const metNorwayExpiry = (forecasts.metno?.fetchedAt ?? 0) + MET_NORWAY_MAX_AGE_MS;
 
-  function buildHourEntry(hourIndex: number): WidgetEntry {
+  function buildHourEntry(hourIndex: number): TimelineEntry {
     const hasMetNorway = firstTime + hourIndex * HOUR_MS < metNorwayExpiry;
     return buildEntry(input, hasMetNorway ? withMetNorway : withoutMetNorway, hourIndex);
   }

@@ -11,7 +11,7 @@ import { useServices } from '../services/ServicesContext';
 import { findPlaceOrFirst, usePlacesStore } from '../store/placesStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { buildWidgetTimeline } from './buildWidgetTimeline';
-import type { WidgetTimeline } from './WidgetEntry';
+import type { WidgetTimeline } from './TimelineEntry';
 
 export function useWidgetPlace(): Place | undefined {
   const widgetPlaceId = useSettingsStore((settings) => settings.widgetPlaceId);

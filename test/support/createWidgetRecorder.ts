@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from '../../src/widgets/WidgetEntry';
+import type { WidgetTimeline } from '../../src/widgets/TimelineEntry';
 
 /** A `widgets` service for renderApp that records what is published. */
 export function createWidgetRecorder() {

@@ -33,7 +33,6 @@ interface LevelGaugeProps {
 /** A dial around an icon, sized for the picture of a DetailHero. */
 export function LevelGauge({ fraction, color, icon: Icon }: LevelGaugeProps) {
   const size = useIsNarrowLayout() ? NARROW_GAUGE_SIZE : GAUGE_SIZE;
-  // Large text needs the whole width of the hero.
   return (
     <View style={styles.gauge}>
       <Svg

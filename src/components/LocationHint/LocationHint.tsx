@@ -2,14 +2,14 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../services/ServicesContext';
-import { enableLocation, useLocationStore } from '../../store/locationStore';
+import { enableLocation, usePositioningStore } from '../../store/positioningStore';
 import { Banner } from '../Banner/Banner';
 
 /** Why the current location is missing or out of date, with the action that resolves it. */
 export function LocationHint() {
   const { translate } = useLocalizer();
   const { location } = useServices();
-  const problem = useLocationStore((state) => state.problem);
+  const problem = usePositioningStore((state) => state.problem);
   if (!problem) return null;
 
   const action =

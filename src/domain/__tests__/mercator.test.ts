@@ -1,4 +1,4 @@
-import { getDistanceKm } from '../coordinates';
+import { computeDistanceKm } from '../coordinates';
 import { getSquareBounds, projectToMercator, unprojectFromMercator } from '../mercator';
 
 test('projects the corner of the radar composite to its EPSG:3857 coordinates', () => {
@@ -14,5 +14,5 @@ test('unprojecting reverses projecting', () => {
 test('square bounds extend the radius on the ground', () => {
   const center = { lat: 61.5, lon: 23.8 };
   const { northEast } = getSquareBounds(center, 30);
-  expect(getDistanceKm(center, { lat: center.lat, lon: northEast.lon })).toBeCloseTo(30, 0);
+  expect(computeDistanceKm(center, { lat: center.lat, lon: northEast.lon })).toBeCloseTo(30, 0);
 });

@@ -34,7 +34,7 @@ function classifyTrend(changeHpa: number) {
   return changeHpa > 0 ? 'risingFast' : 'fallingFast';
 }
 
-function formatPressure(pressureHpa: number, localizer: Localizer, decimalCount = 1): Quantity {
+function formatHectopascals(pressureHpa: number, localizer: Localizer, decimalCount = 1): Quantity {
   const value = localizer.formatNumber(pressureHpa, decimalCount);
   return { text: `${value} hPa`, spokenText: localizer.translate('pressure.spoken', { value }) };
 }
@@ -46,7 +46,7 @@ function describeRange({ samples, forecast, localizer, now }: CurveContext): str
   if (trend.direction === 'steady') return translate('pressure.steadySentence');
   return translate('pressure.trendSentence', {
     direction: translate(`pressure.direction.${trend.direction}`),
-    change: formatPressure(Math.abs(trend.changeHpa), localizer).text,
+    change: formatHectopascals(Math.abs(trend.changeHpa), localizer).text,
   });
 }
 
@@ -54,7 +54,7 @@ export const pressureCurve: Curve = {
   id: 'pressure',
   field: 'pressureHpa',
   legend: [CONSENSUS_LEGEND_ITEM],
-  formatValue: formatPressure,
+  formatValue: formatHectopascals,
   describeRange,
   buildAxis: (values, { formatNumber }, isDetail) =>
     buildValueAxis({
@@ -64,12 +64,12 @@ export const pressureCurve: Curve = {
       formatTick: formatNumber,
     }),
   getHeadline: ({ samples: [sample], localizer }) =>
-    isPresent(sample?.consensus) ? formatPressure(sample.consensus, localizer, 0) : undefined,
+    isPresent(sample?.consensus) ? formatHectopascals(sample.consensus, localizer, 0) : undefined,
   describeSample: (_value, { start }, { forecast, localizer }) => {
     const { translate } = localizer;
     const trend = computeTrend(start, forecast);
     if (!trend) return [translate('pressure.noTrend'), ''];
-    const change = (trend.changeHpa > 0 ? '+' : '') + formatPressure(trend.changeHpa, localizer).text;
+    const change = (trend.changeHpa > 0 ? '+' : '') + formatHectopascals(trend.changeHpa, localizer).text;
     return [translate(`pressure.direction.${trend.direction}`), translate('pressure.change', { change })];
   },
   listFacts: (context) => {
@@ -79,7 +79,7 @@ export const pressureCurve: Curve = {
         ['pressure.highest', high],
         ['pressure.lowest', low],
       ],
-      formatPressure,
+      formatHectopascals,
       context,
     );
   },

@@ -1,6 +1,6 @@
 import { buildHourTicks, buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ChartSpec } from '../../components/TimeChart/chartSpec';
-import { getDistanceKm, type Coordinates, type WithDistance } from '../../domain/coordinates';
+import { computeDistanceKm, type Coordinates, type WithDistance } from '../../domain/coordinates';
 import { isIceSeason, selectCurrentReadings } from '../../domain/stations';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import { findNearestBuoySite, type BuoyReading, type WaveForecast, type WaveState } from '../../domain/waves';
@@ -35,7 +35,10 @@ export interface WaveSummary extends StationSummary {
 
 /** Whether `buoy` stands for the place's sea area, which the nearest buoy site defines. */
 function isLocalBuoy(buoy: Coordinates, place: Coordinates): boolean {
-  return getDistanceKm(place, buoy) <= getDistanceKm(place, findNearestBuoySite(place)) + SEA_AREA_RADIUS_KM;
+  return (
+    computeDistanceKm(place, buoy) <=
+    computeDistanceKm(place, findNearestBuoySite(place)) + SEA_AREA_RADIUS_KM
+  );
 }
 
 function selectLocalBuoys(buoys: BuoyReading[] | null, place: Coordinates): BuoyReading[] {
@@ -54,7 +57,7 @@ function getMissingBuoyReason(buoys: BuoyReading[] | null, now: number) {
 function selectCurrentForecast(forecast: WaveForecast | null, { place, now }: StationContext) {
   const hours = forecast?.hours.filter(({ time }) => time >= floorToHour(now)) ?? [];
   if (!forecast || hours.length < MIN_CHART_POINT_COUNT) return null;
-  return { ...forecast, hours, distanceKm: getDistanceKm(place, forecast) };
+  return { ...forecast, hours, distanceKm: computeDistanceKm(place, forecast) };
 }
 
 function summarizeMissingWaves([buoys, forecast]: WaveData, context: StationContext): EmptySummary {

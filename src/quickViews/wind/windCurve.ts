@@ -1,7 +1,7 @@
 import type { CurveSample } from '../../components/HourlyCurve/curveSamples';
 import { buildValueAxis } from '../../components/TimeChart/chartAxes';
 import type { ValueAxis } from '../../components/TimeChart/chartSpec';
-import { convertWindSpeed } from '../../domain/units';
+import { convertWindToUnit } from '../../domain/units';
 import type { Localizer } from '../../localization/localizer';
 import { getCompassPoint } from '../../localization/quantityFormatters';
 import { colors } from '../../styles/tokens';
@@ -47,7 +47,7 @@ function formatValue(windMs: number, localizer: Localizer): Quantity {
 }
 
 function buildAxis(values: readonly number[], localizer: Localizer, isDetail: boolean): ValueAxis {
-  const factor = convertWindSpeed(1, localizer.units.wind);
+  const factor = convertWindToUnit(1, localizer.units.wind);
   const { maximum, ticks } = buildValueAxis({
     values: [0, ...values.map((value) => value * factor)],
     minSpan: MIN_AXIS_SPAN_MS * factor,
@@ -82,7 +82,7 @@ function describeRange({ samples, localizer, now }: CurveContext): string {
   const wind =
     gustMs === null || formatWindSpeed(gustMs) === speed
       ? speed
-      : translate('wind.withGusts', { speed, gust: formatNumber(convertWindSpeed(gustMs, units.wind)) });
+      : translate('wind.withGusts', { speed, gust: formatNumber(convertWindToUnit(gustMs, units.wind)) });
   if (formatWindSpeed(low.value) === speed) return translate('wind.steady', { wind });
   if (high.sample.start <= now) return translate('wind.peakNow', { wind });
   return translate('wind.peak', { wind, moment: formatMoment(high.sample.start, now) });

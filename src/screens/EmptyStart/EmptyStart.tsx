@@ -12,7 +12,7 @@ import { clamp } from '../../domain/numbers';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useTextScale } from '../../hooks/useScaledWidth';
 import { useServices } from '../../services/ServicesContext';
-import { enableLocation, useLocationStore } from '../../store/locationStore';
+import { enableLocation, usePositioningStore } from '../../store/positioningStore';
 import { colors } from '../../styles/tokens';
 import { styles } from './EmptyStart.styles';
 import { RingsIllustration } from './RingsIllustration';
@@ -29,7 +29,7 @@ export function EmptyStart() {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const textScale = useTextScale();
-  const isLocating = useLocationStore((state) => state.activeUpdate !== null);
+  const isLocating = usePositioningStore((state) => state.activeUpdate !== null);
   const illustrationSize = clamp(
     height - top - RESERVED_HEIGHT * textScale,
     MIN_ILLUSTRATION_SIZE,

@@ -6,7 +6,7 @@ import { Row } from '../../components/Row/Row';
 import { Toggle } from '../../components/Toggle/Toggle';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../services/ServicesContext';
-import { disableLocation, enableLocation, useLocationStore } from '../../store/locationStore';
+import { disableLocation, enableLocation, usePositioningStore } from '../../store/positioningStore';
 import { usePlacesStore } from '../../store/placesStore';
 import { colors } from '../../styles/tokens';
 import { styles } from './CurrentLocationRow.styles';
@@ -17,7 +17,7 @@ export function CurrentLocationRow() {
   const { location } = useServices();
   const isEnabled = usePlacesStore((state) => state.isLocationEnabled);
   const place = usePlacesStore((state) => state.currentLocation);
-  const hasProblem = useLocationStore((state) => state.problem !== null);
+  const hasProblem = usePositioningStore((state) => state.problem !== null);
   const enabledStatus = hasProblem ? 'unavailable' : 'locating';
   const status = isEnabled ? enabledStatus : 'disabled';
 

@@ -11,7 +11,7 @@ import { WeatherSymbolImage } from '../../components/WeatherSymbolImage/WeatherS
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useIsStackedLayout, useTextScale } from '../../hooks/useScaledWidth';
 import { colors, radius } from '../../styles/tokens';
-import type { ForecastEntry, WidgetEntry, WidgetHour } from '../../widgets/WidgetEntry';
+import type { ForecastEntry, TimelineEntry, WidgetHour } from '../../widgets/TimelineEntry';
 import { styles, WIDGET_HEIGHT } from './WidgetPreview.styles';
 
 interface ContentProps {
@@ -87,7 +87,7 @@ function MediumContent(props: ContentProps) {
   );
 }
 
-function LockScreenPreview({ entry }: { entry: WidgetEntry }) {
+function LockScreenPreview({ entry }: { entry: TimelineEntry }) {
   const { translate } = useLocalizer();
   return (
     <View accessible style={styles.lockScreen}>
@@ -113,7 +113,7 @@ function LockScreenPreview({ entry }: { entry: WidgetEntry }) {
 
 interface WidgetPreviewProps {
   /** undefined while the forecast loads. */
-  entry: WidgetEntry | undefined;
+  entry: TimelineEntry | undefined;
   platform: 'ios' | 'android';
 }
 

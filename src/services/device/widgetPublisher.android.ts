@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { getSymbolAsset } from '../../components/WeatherSymbolImage/symbolAssets';
 import { weatherWidgets } from '../../widgets/layouts/androidWidgets';
 import { createLayoutProps } from '../../widgets/layouts/createLayoutProps';
-import type { WidgetEntry, WidgetHour } from '../../widgets/WidgetEntry';
+import type { TimelineEntry, WidgetHour } from '../../widgets/TimelineEntry';
 import type { WidgetPublisher } from '../interfaces/WidgetPublisher';
 import { withTimeout } from '../withTimeout';
 
@@ -14,7 +14,7 @@ function getAsset({ symbol, isDaylight }: WidgetHour): Asset {
   return Asset.fromModule(getSymbolAsset(symbol, isDaylight));
 }
 
-async function publishEntry(entry: WidgetEntry): Promise<void> {
+async function publishEntry(entry: TimelineEntry): Promise<void> {
   const hours = entry.kind === 'forecast' ? [entry.currentHour, ...entry.nextHours] : [];
   // `localUri` is a drawable's name in a release build, and a downloaded file in a development build.
   await withTimeout(

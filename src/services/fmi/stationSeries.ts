@@ -1,4 +1,9 @@
-import { getDistanceKm, roundCoordinates, sortByDistance, type Coordinates } from '../../domain/coordinates';
+import {
+  computeDistanceKm,
+  roundCoordinates,
+  sortByDistance,
+  type Coordinates,
+} from '../../domain/coordinates';
 import type { Measurement, StationReading } from '../../domain/stations';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import type { HttpClient } from '../http/HttpClient';
@@ -82,7 +87,7 @@ export async function fetchNearbyReadings(
   const history = await fetchHistory(serializeBoundingBox(nearest, STATION_RADIUS_DEG))
     .then((seriesList) =>
       seriesList
-        .filter((series) => getDistanceKm(series, nearest) < SAME_STATION_DISTANCE_KM)
+        .filter((series) => computeDistanceKm(series, nearest) < SAME_STATION_DISTANCE_KM)
         .map((series) => readMeasurements(series, historyParameter))
         .find((measurements) => measurements.length > 0),
     )

@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from '../../widgets/WidgetEntry';
+import type { WidgetTimeline } from '../../widgets/TimelineEntry';
 
 export interface WidgetPublisher {
   /** Replaces the content of every widget. */

@@ -5,7 +5,7 @@ import { TEST_TIME } from '../../../test/support/testTime';
 import { SOURCE_IDS, type SourceForecast } from '../../domain/forecast';
 import { floorToHour, HOUR_MS } from '../../domain/time';
 import { buildWidgetTimeline } from '../buildWidgetTimeline';
-import type { ForecastEntry, WidgetEntry } from '../WidgetEntry';
+import type { ForecastEntry, TimelineEntry } from '../TimelineEntry';
 
 function buildSourceForecast(tempC: number, ageHours = 0, hourCount = 72): SourceForecast {
   return {
@@ -30,7 +30,7 @@ function buildTimeline(overrides: Partial<Parameters<typeof buildWidgetTimeline>
   });
 }
 
-function getForecastEntry(timeline: WidgetEntry[], entryIndex = 0): ForecastEntry {
+function getForecastEntry(timeline: TimelineEntry[], entryIndex = 0): ForecastEntry {
   const entry = timeline[entryIndex];
   if (entry?.kind !== 'forecast') throw new Error(`Entry ${entryIndex} is not a forecast entry.`);
   return entry;

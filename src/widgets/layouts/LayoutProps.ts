@@ -1,6 +1,6 @@
 import { widgets } from '../../localization/strings/widgets';
 import { colors } from '../../styles/tokens';
-import type { WidgetEntry, WidgetHour } from '../WidgetEntry';
+import type { TimelineEntry, WidgetHour } from '../TimelineEntry';
 
 // The native build evaluates this file without any package, to embed INITIAL_LAYOUT_PROPS.
 
@@ -22,7 +22,7 @@ export const LAYOUT_COLORS = {
 };
 
 export interface LayoutProps<Image> {
-  entry: WidgetEntry<LayoutHour<Image>>;
+  entry: TimelineEntry<LayoutHour<Image>>;
   colors: typeof LAYOUT_COLORS;
   /** Absent before the app's first launch, when the build variant's URL scheme is not known. */
   url?: string;

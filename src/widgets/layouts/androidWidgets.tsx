@@ -12,7 +12,7 @@ import {
 } from '@expo/ui/jetpack-compose/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
-import type { ForecastEntry } from '../WidgetEntry';
+import type { ForecastEntry } from '../TimelineEntry';
 import { INITIAL_LAYOUT_PROPS, type LayoutHour, type LayoutProps } from './LayoutProps';
 
 /** `image` is a drawable's name or a file URI. */

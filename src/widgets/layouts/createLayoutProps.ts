@@ -2,12 +2,12 @@ import { createURL } from 'expo-linking';
 
 import { FILLED_BAR_COUNTS } from '../../components/AgreementBars/AgreementBars';
 import { colors } from '../../styles/tokens';
-import type { WidgetEntry, WidgetHour } from '../WidgetEntry';
+import type { TimelineEntry, WidgetHour } from '../TimelineEntry';
 import { LAYOUT_COLORS, type LayoutHour, type LayoutProps } from './LayoutProps';
 
 /** Adds what a native layout cannot look up itself. `getImage` returns the platform's picture of an hour. */
 export function createLayoutProps<Image>(
-  entry: WidgetEntry,
+  entry: TimelineEntry,
   getImage: (hour: WidgetHour) => Image,
 ): LayoutProps<Image> {
   const createLayoutHour = (hour: WidgetHour): LayoutHour<Image> => ({

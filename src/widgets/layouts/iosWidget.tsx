@@ -25,7 +25,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 
-import type { ForecastEntry } from '../WidgetEntry';
+import type { ForecastEntry } from '../TimelineEntry';
 import { INITIAL_LAYOUT_PROPS, type LayoutHour, type LayoutProps } from './LayoutProps';
 import type { SystemSymbol } from './systemSymbols';
 

@@ -1,7 +1,7 @@
 import type { ImageProps } from '@expo/ui/swift-ui';
 
 import type { WeatherSymbol } from '../../domain/weatherSymbol';
-import type { WidgetHour } from '../WidgetEntry';
+import type { WidgetHour } from '../TimelineEntry';
 
 export type SystemSymbol = NonNullable<ImageProps['systemName']>;
 

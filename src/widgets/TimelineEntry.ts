@@ -38,7 +38,7 @@ export interface ForecastEntry<Hour = WidgetHour> extends BaseEntry {
   spokenLabel: string;
 }
 
-export type WidgetEntry<Hour = WidgetHour> = MessageEntry | ForecastEntry<Hour>;
+export type TimelineEntry<Hour = WidgetHour> = MessageEntry | ForecastEntry<Hour>;
 
 /** Ascending by time. The first entry is the current one. */
-export type WidgetTimeline = [WidgetEntry, ...WidgetEntry[]];
+export type WidgetTimeline = [TimelineEntry, ...TimelineEntry[]];

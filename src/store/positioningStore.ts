@@ -12,7 +12,7 @@ import type { LocationService } from '../services/interfaces/LocationService';
 import { findLocationFix, readAccess } from '../services/locationRequests';
 import { updatePlaces, usePlacesStore } from './placesStore';
 
-interface LocationState {
+interface PositioningState {
   problem: LocationProblem | null;
   /** The update in progress. The result of any other update is discarded. */
   activeUpdate: Promise<LocationResult> | null;
@@ -24,10 +24,10 @@ interface LocationResult {
 }
 
 /** Not persisted: the permission is read again at each start. */
-export const useLocationStore = create<LocationState>(() => ({ problem: null, activeUpdate: null }));
+export const usePositioningStore = create<PositioningState>(() => ({ problem: null, activeUpdate: null }));
 
 export function resetLocationStore(): void {
-  useLocationStore.setState({ problem: null, activeUpdate: null });
+  usePositioningStore.setState({ problem: null, activeUpdate: null });
 }
 
 async function locate(location: LocationService, isUserAction: boolean): Promise<LocationResult> {
@@ -44,9 +44,9 @@ async function locate(location: LocationService, isUserAction: boolean): Promise
 
 async function updateLocation(location: LocationService, isUserAction: boolean): Promise<void> {
   const update = locate(location, isUserAction);
-  useLocationStore.setState({ activeUpdate: update });
+  usePositioningStore.setState({ activeUpdate: update });
   const { problem = null, fix } = await update;
-  if (useLocationStore.getState().activeUpdate !== update) return;
+  if (usePositioningStore.getState().activeUpdate !== update) return;
 
   const { currentLocation, selectedPlaceId } = usePlacesStore.getState();
   if (fix) {
@@ -59,7 +59,7 @@ async function updateLocation(location: LocationService, isUserAction: boolean):
   } else if (currentLocation && (problem === 'denied' || problem === 'undetermined')) {
     updatePlaces({ currentLocation: null, locatedAt: null });
   }
-  useLocationStore.setState({ problem, activeUpdate: null });
+  usePositioningStore.setState({ problem, activeUpdate: null });
 }
 
 /** Switches the current location on, prompts for the permission and locates at once. */
@@ -76,6 +76,6 @@ export function disableLocation(): void {
 
 /** Reads the permission without a prompt, and the position when it is due. */
 export async function refreshLocation(location: LocationService): Promise<void> {
-  if (!usePlacesStore.getState().isLocationEnabled || useLocationStore.getState().activeUpdate) return;
+  if (!usePlacesStore.getState().isLocationEnabled || usePositioningStore.getState().activeUpdate) return;
   await updateLocation(location, false);
 }
