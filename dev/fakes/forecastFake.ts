@@ -81,7 +81,7 @@ function buildPoint(
   };
 }
 
-export function buildFakeForecast(
+function buildFakeForecast(
   sourceId: SourceId,
   coordinates: Coordinates,
   now: number,

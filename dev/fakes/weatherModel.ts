@@ -23,7 +23,7 @@ export function getPositionSeed({ lat, lon }: Coordinates): number {
 }
 
 /** 1 in the local midsummer, -1 in midwinter. */
-export function getSeasonFactor({ lat }: Coordinates, time: number): number {
+function getSeasonFactor({ lat }: Coordinates, time: number): number {
   const dayOfYear = (time / DAY_MS) % 365.25;
   return Math.cos(((dayOfYear - 204) / 365.25) * 2 * Math.PI) * (lat < 0 ? -1 : 1);
 }

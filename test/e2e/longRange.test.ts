@@ -1,5 +1,6 @@
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { TAMPERE } from '../../dev/samplePlaces';
+import { getBox } from '../support/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const openApp = setUpBrowser();
@@ -11,8 +12,7 @@ test('a horizontal drag on the 35-day chart selects the day under the finger', a
   // The plot has no width until its first layout.
   await page.getByTestId('time-chart').locator('svg').waitFor();
   const chart = page.getByRole('slider');
-  const box = await chart.boundingBox();
-  if (!box) throw new Error('The slider has no bounding box.');
+  const box = await getBox(chart);
   const getPoint = (dayIndex: number) => ({
     x: box.x + (box.width * dayIndex) / INTERVAL_COUNT,
     y: box.y + box.height / 2,

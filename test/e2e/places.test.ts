@@ -1,19 +1,13 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { HELSINKI, MALAGA, TAMPERE } from '../../dev/samplePlaces';
+import { getCenter } from '../support/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const HOLD_MS = 400;
 
 const openApp = setUpBrowser();
-
-/** Waits until `locator` has stopped moving. */
-async function getCenter(locator: Locator) {
-  await locator.click({ trial: true });
-  const box = await locator.boundingBox();
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
 
 async function openManager() {
   const app = await openApp({ path: '/places', places: [TAMPERE, MALAGA, HELSINKI] });

@@ -1,18 +1,10 @@
-import type { Locator } from 'playwright-core';
-
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { SAMPLE_STATIONS } from '../../dev/fakes/roadWeatherFake';
 import { HELSINKI, TAMPERE } from '../../dev/samplePlaces';
+import { getCenter } from '../support/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const openApp = setUpBrowser();
-
-/** The trial click waits until the element has stopped moving. */
-async function getCenter(locator: Locator) {
-  await locator.click({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 test('dragging the radar scrubber to its start shows the oldest frame', async () => {
   const { page } = await openApp({ places: [TAMPERE], path: '/place/tampere/view/radar' });
@@ -20,7 +12,7 @@ test('dragging the radar scrubber to its start shows the oldest frame', async ()
 
   await dragTouch(page, start, { x: 10, y: start.y });
 
-  await page.getByText(/^2 h \d+ min ago$/).waitFor();
+  await page.getByText(/^2\sh \d+\smin ago$/).waitFor();
   expect(await page.getByRole('slider').getAttribute('aria-valuetext')).toBe('12:15');
 });
 

@@ -1,18 +1,11 @@
-import type { Locator } from 'playwright-core';
-
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { TAMPERE } from '../../dev/samplePlaces';
+import { getBox } from '../support/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const openApp = setUpBrowser();
 /** The 48 points of the curve have 47 intervals. */
 const INTERVAL_COUNT = 47;
-
-async function getBox(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} has no bounding box.`);
-  return box;
-}
 
 async function openWindDetail() {
   const { page, problems } = await openApp({ places: [TAMPERE], path: '/place/tampere/view/wind' });

@@ -1,20 +1,11 @@
-import type { Locator } from 'playwright-core';
-
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { TAMPERE } from '../../dev/samplePlaces';
+import { getCenter } from '../support/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const HOLD_MS = 500;
 
 const openApp = setUpBrowser();
-
-async function getCenter(locator: Locator) {
-  // A trial click waits until the element has stopped moving.
-  await locator.click({ trial: true });
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} has no bounding box.`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
 
 test('dragging Daily above Hourly reorders the card', async () => {
   const { page } = await openApp({ path: '/settings', places: [TAMPERE] });
