@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { LocalizerProvider } from '../../components/LocalizerProvider/LocalizerProvider';
@@ -9,6 +9,9 @@ import { selectPlace } from '../../store/placesStore';
 import { PlaceCard } from './PlaceCard';
 import { styles } from './PlacePages.styles';
 
+/** Lets the first card read its cache and send its requests before its neighbours mount. */
+const START_DELAY_MS = 300;
+
 interface PlacePagesProps {
   places: readonly Place[];
   selectedIndex: number;
@@ -17,8 +20,14 @@ interface PlacePagesProps {
 /** The pager, with only the visible card and its neighbours mounted. */
 export function PlacePages({ places, selectedIndex }: PlacePagesProps) {
   const { PlacePager } = useServices().components;
-  // The neighbours mount in a later, interruptible render, so the visible card appears and loads first.
-  const settledIndex = useDeferredValue(selectedIndex, -Infinity);
+  const [hasStarted, setHasStarted] = useState(false);
+  // The neighbours mount in a later, interruptible render.
+  const settledIndex = useDeferredValue(hasStarted ? selectedIndex : -Infinity);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function selectIndex(index: number) {
     const place = places[index];

@@ -1,6 +1,6 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,12 +23,16 @@ import { RenameDialog } from './RenameDialog';
 import { SavedPlaceRow } from './SavedPlaceRow';
 import { UndoBar, type Deletion } from './UndoBar';
 
+/** The rows that fill a screen. The others mount after the first frame. */
+const INITIAL_ROW_COUNT = 8;
+
 export function PlaceList({ isEditing }: { isEditing: boolean }) {
   const localizer = useLocalizer();
   const { translate } = localizer;
   const { bottom } = useSafeAreaInsets();
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const savedPlaces = usePlacesStore((state) => state.savedPlaces);
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const [renamedPlace, setRenamedPlace] = useState<Place | null>(null);
   // Latest first. A double tap can delete the row that slides under the finger, so each one can be undone.
   const [deletions, setDeletions] = useState<Deletion[]>([]);
@@ -62,7 +66,7 @@ export function PlaceList({ isEditing }: { isEditing: boolean }) {
             {!isOnline && <Banner icon={WifiOff} message={translate('places.offline')} />}
             <GroupTitle title={translate('places.saved')} />
             <SortableList
-              items={savedPlaces}
+              items={savedPlaces.slice(0, rowCount)}
               getKey={({ id }) => id}
               getHandleLabel={({ name }) => translate('places.reorder', { name })}
               renderItem={(place, handle) => (
