@@ -17,8 +17,8 @@ export interface AppState {
   /** The saved places; the first one is shown. */
   places?: Place[];
   settings?: Partial<Settings>;
-  /** ISO 8601. The clock runs from this time; the default is TEST_TIME. */
-  time?: string;
+  /** ISO 8601. The clock runs from this time; the default is TEST_TIME. null keeps the real clock and `performance`. */
+  time?: string | null;
   language?: Language;
 }
 
@@ -62,6 +62,9 @@ export async function openApp(browser: Browser, serverUrl: string, state: AppSta
     await page.getByRole('button').first().waitFor({ state: 'attached', timeout: LOAD_TIMEOUT_MS });
   }
 
-  await restart({ ...state, time: state.time ?? new Date(TEST_TIME).toISOString() });
+  await restart({
+    ...state,
+    time: state.time === undefined ? new Date(TEST_TIME).toISOString() : state.time,
+  });
   return { page, problems, restart };
 }
