@@ -64,9 +64,9 @@ async function capture(
     `:is([aria-label="${translate('common.loading')}"], [data-testid="time-chart"]:not(:has(svg))):not([aria-hidden="true"] *)`,
   );
   async function waitUntilLoaded() {
-    // After a resize, `onLayout` fires only with the next frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.waitForTimeout(SETTLE_MS);
+    // On a loaded machine the page's own timers, and `onLayout` after a resize, run later than that.
+    await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), SETTLE_MS);
     if (!screenshot.showsLoading) await placeholders.first().waitFor({ state: 'hidden' });
   }
 

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { HELSINKI, MALAGA, TAMPERE } from '../../dev/samplePlaces';
-import { getCenter } from '../support/locatorGeometry';
+import { getCenter } from '../../dev/browser/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const HOLD_MS = 400;

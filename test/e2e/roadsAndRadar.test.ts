@@ -1,7 +1,7 @@
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { SAMPLE_STATIONS } from '../../dev/fakes/roadWeatherFake';
 import { HELSINKI, TAMPERE } from '../../dev/samplePlaces';
-import { getCenter } from '../support/locatorGeometry';
+import { getCenter } from '../../dev/browser/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const openApp = setUpBrowser();

@@ -1,6 +1,6 @@
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { TAMPERE } from '../../dev/samplePlaces';
-import { getBox } from '../support/locatorGeometry';
+import { getBox } from '../../dev/browser/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const openApp = setUpBrowser();

@@ -1,6 +1,6 @@
 import { dragTouch } from '../../dev/browser/dragTouch';
 import { TAMPERE } from '../../dev/samplePlaces';
-import { getCenter } from '../support/locatorGeometry';
+import { getCenter } from '../../dev/browser/locatorGeometry';
 import { setUpBrowser } from '../support/setUpBrowser';
 
 const HOLD_MS = 500;

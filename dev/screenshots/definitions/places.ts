@@ -1,5 +1,6 @@
 import type { Translate } from '../../../src/localization/translator';
 import { dragTouch } from '../../browser/dragTouch';
+import { getCenter } from '../../browser/locatorGeometry';
 import type { AppPage } from '../../browser/openApp';
 import { DELHI, MARIEHAMN, SAMPLE_PLACES, TAMPERE, UTSJOKI } from '../../samplePlaces';
 import type { Screenshot } from '../Screenshot';
@@ -80,7 +81,8 @@ export const screenshots: Screenshot[] = [
     name: 'places-swipe',
     ...manager,
     prepare: async ({ page }, translate) => {
-      await dragTouch(page, { x: 340, y: 330 }, { x: 160, y: 330 });
+      const { y } = await getCenter(page.getByRole('button', { name: /^Málaga, Andalusia/ }));
+      await dragTouch(page, { x: 300, y }, { x: 100, y });
       await page
         .getByRole('button', { name: translate('places.renameNamed', { name: 'Málaga' }) })
         .click({ trial: true });
