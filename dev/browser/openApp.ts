@@ -20,6 +20,8 @@ export interface AppState {
   /** ISO 8601. The clock runs from this time; the default is TEST_TIME. null keeps the real clock and `performance`. */
   time?: string | null;
   language?: Language;
+  /** The default is 390 × 844. */
+  viewport?: { width: number; height: number };
 }
 
 export interface AppPage {
@@ -30,14 +32,14 @@ export interface AppPage {
   restart: (state?: Pick<AppState, 'path' | 'scenario' | 'time'>) => Promise<void>;
 }
 
-/** Opens the dev entry at `serverUrl` as a 390 × 844 touch phone in Finland, with its own storage. */
+/** Opens the dev entry at `serverUrl` as a touch phone in Finland, with its own storage. */
 export async function openApp(browser: Browser, serverUrl: string, state: AppState = {}): Promise<AppPage> {
   const localStorage = [
     { name: 'kolme.places', value: serializeStoreState({ savedPlaces: state.places ?? [] }) },
     { name: 'kolme.settings', value: serializeStoreState(state.settings ?? {}) },
   ];
   const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
+    viewport: state.viewport ?? { width: 390, height: 844 },
     deviceScaleFactor: 2,
     hasTouch: true,
     locale: state.language === 'fi' ? 'fi-FI' : 'en-GB',

@@ -4,7 +4,7 @@ import type { Translate } from '../../src/localization/translator';
 import type { AppPage, AppState } from '../browser/openApp';
 import { TAMPERE } from '../samplePlaces';
 
-export interface Screenshot extends Omit<AppState, 'language'> {
+export interface Screenshot extends Omit<AppState, 'language' | 'viewport'> {
   name: string;
   /** Brings the app into the state to capture. `translate` gives labels in the language of the run. */
   prepare?: (app: AppPage, translate: Translate) => Promise<void>;

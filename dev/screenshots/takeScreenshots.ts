@@ -56,7 +56,8 @@ async function capture(
   widths: readonly number[],
 ): Promise<string[]> {
   const translate = createTranslator(language);
-  const app = await openApp(browser, serverUrl, { ...screenshot, language });
+  const viewports = widths.map((width) => ({ width, height: VIEWPORT_HEIGHTS[width] ?? 844 }));
+  const app = await openApp(browser, serverUrl, { ...screenshot, language, viewport: viewports[0] });
   const { page } = app;
   // A card beside the visible one is aria-hidden, and its quick view does not load.
   // A chart draws its plot after its first layout.
@@ -71,9 +72,7 @@ async function capture(
   }
 
   try {
-    await waitUntilLoaded();
-    for (const width of widths) {
-      const height = VIEWPORT_HEIGHTS[width] ?? 844;
+    for (const { width, height } of viewports) {
       await page.setViewportSize({ width, height });
       await waitUntilLoaded();
       if (screenshot.prepare) {
