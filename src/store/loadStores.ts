@@ -1,10 +1,10 @@
-import { resetLocationStore } from './positioningStore';
+import { resetPositioningStore } from './positioningStore';
 import { loadPlaces, retryPlaces } from './placesStore';
 import { loadSettings, retrySettings } from './settingsStore';
 
 /** Replaces the places and settings in memory with the stored ones. Never rejects. */
 export async function loadStores(): Promise<void> {
-  resetLocationStore();
+  resetPositioningStore();
   await Promise.all([loadPlaces(), loadSettings()]);
 }
 

@@ -26,7 +26,7 @@ interface LocationResult {
 /** Not persisted: the permission is read again at each start. */
 export const usePositioningStore = create<PositioningState>(() => ({ problem: null, activeUpdate: null }));
 
-export function resetLocationStore(): void {
+export function resetPositioningStore(): void {
   usePositioningStore.setState({ problem: null, activeUpdate: null });
 }
 
@@ -64,13 +64,13 @@ async function updateLocation(location: LocationService, isUserAction: boolean):
 
 /** Switches the current location on, prompts for the permission and locates at once. */
 export function enableLocation(location: LocationService): Promise<void> {
-  resetLocationStore();
+  resetPositioningStore();
   updatePlaces({ isLocationEnabled: true });
   return updateLocation(location, true);
 }
 
 export function disableLocation(): void {
-  resetLocationStore();
+  resetPositioningStore();
   updatePlaces({ isLocationEnabled: false, currentLocation: null, locatedAt: null });
 }
 
